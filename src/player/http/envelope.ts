@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { PlayerError } from '../player-error';
+import { type Reply } from '../transport';
+import { optionalFlag, optionalText, parseJson } from './fields';
+
+const envelope = z.object({
+  success: optionalFlag,
+  stat_message: optionalText,
+  data: z.unknown().optional(),
+});
+
+export function checkHttpStatus({ status, body }: Reply): void {
+  if (status >= 200 && status < 300) return;
+  if (status === 401) throw new PlayerError('wrong-credentials');
+  if (status === 413) throw new PlayerError('too-large');
+  if (status >= 500) throw new PlayerError(body.includes('ENOSPC') ? 'disk-full' : 'player-fault');
+  throw new PlayerError('unsupported');
+}
+
+/** Takes the data out of a reply. A player reports a failure as HTTP 200 with `success: false`. */
+export function readReply<Data>(reply: Reply, schema: z.ZodType<Data>): Data {
+  checkHttpStatus(reply);
+  const body = reply.body.trim();
+  const json = parseJson(body);
+  const isCutOff = json === undefined && (body === '' || body.startsWith('{'));
+  if (isCutOff) throw new PlayerError('unreadable');
+
+  const {
+    success = null,
+    stat_message: message = null,
+    data,
+  } = envelope.safeParse(json).data ?? {};
+  if (success === null && message === null) throw new PlayerError('not-a-player');
+  if (success === false) throw refusalFor(message ?? '');
+
+  const result = schema.safeParse(data);
+  if (!result.success) throw new PlayerError('unreadable');
+  return result.data;
+}
+
+function refusalFor(message: string): PlayerError {
+  if (message.includes('ENOENT')) return new PlayerError('missing');
+  if (message.includes('ENOSPC')) return new PlayerError('disk-full');
+  return new PlayerError('refused');
+}
