@@ -1,0 +1,32 @@
+import { fileEndsAt, isFileOver, type TakenFile } from '../../model/takeover';
+import { nullIfFails } from '../async';
+import { type Connection } from '../connection/connection';
+
+type FileEnding = {
+  /** Call whenever the takeover's file or the status may have changed. */
+  check(file: TakenFile | null): void;
+};
+
+/** Calls `onOver`, once a file, when a timed picture's time is up or a video has ended. */
+export function createFileEnding(connection: Connection, onOver: () => void): FileEnding {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let reportedStart: number | null = null;
+
+  return {
+    check(file) {
+      clearTimeout(timer);
+      if (!file || file.startedAt === reportedStart) return;
+
+      const { status, askedAt } = connection.state;
+      if (status && isFileOver(file, status, askedAt)) {
+        reportedStart = file.startedAt;
+        onOver();
+        return;
+      }
+      const endsAt = fileEndsAt(file);
+      if (endsAt !== null && endsAt > Date.now()) {
+        timer = setTimeout(() => void nullIfFails(connection.freshStatus()), endsAt - Date.now());
+      }
+    },
+  };
+}
