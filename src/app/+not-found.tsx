@@ -1,0 +1,1 @@
+export { BackToPlayers as default } from '../screens/recovery/recovery';

@@ -1,0 +1,1 @@
+export { EditPlayerScreen as default } from '../../../screens/player-editor/player-editor-screen';

@@ -1,0 +1,1 @@
+export { WebLinkScreen as default } from '../../../screens/web-link/web-link-screen';

@@ -1,0 +1,1 @@
+export { PlaylistEditorScreen as default } from '../../../screens/playlist-editor/playlist-editor-screen';

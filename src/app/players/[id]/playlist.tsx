@@ -1,0 +1,1 @@
+export { PlaylistDetailScreen as default } from '../../../screens/playlist-detail/playlist-detail-screen';

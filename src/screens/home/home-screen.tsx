@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import { type ReactNode } from 'react';
+import { useSnapshot } from 'valtio';
+
+import { formatAddress } from '../../model/address';
+import { formatFacts } from '../../model/format';
+import { useApp } from '../../state/app';
+import { useAnnouncement } from '../../ui/announce';
+import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
+import { Screen } from '../../ui/screen';
+import { Scroll } from '../../ui/scroll';
+import { showToast } from '../../ui/toast';
+import { Touchable } from '../../ui/touchable';
+import { useMenu } from '../../ui/use-menu';
+import { ConnectionBanner } from '../shared/connection-banner';
+import { ConnectionStatus, statusOf } from '../shared/connection-status';
+import { forPlayer, type RemoteProps, useIsUsable } from '../shared/for-player';
+import { OnTvCard, spokenSummaryOf } from '../shared/on-tv-card';
+import { OpenUploads } from '../shared/open-uploads';
+import { routes } from '../shared/routes';
+import { editPlayerAction, useAction, useRefreshAction } from '../shared/use-action';
+import { useRefreshOnOpen } from '../shared/use-refresh-on-open';
+import { Tiles } from './tiles';
+
+export const HomeScreen = forPlayer(function Home({ remote }: RemoteProps): ReactNode {
+  const { playerId, connection, playback, assets, playlists, settings } = remote;
+  const player = useSnapshot(useApp().players.state).all.find((each) => each.id === playerId);
+  const health = useSnapshot(connection.health);
+  const { onTv } = useSnapshot(playback.state);
+  const version = useSnapshot(settings.state).current?.version;
+  const isUsable = useIsUsable(remote);
+  const { run, busyWith } = useAction(playerId);
+  const openMenu = useMenu();
+
+  // Loading the lists here gives Home its picture, and the next screen its rows.
+  useRefreshOnOpen(remote, assets);
+  useRefreshOnOpen(remote, playlists);
+  useRefreshOnOpen(remote, settings);
+  const refresh = useRefreshAction(playerId, () =>
+    Promise.all([
+      connection.freshStatus(),
+      assets.refresh(),
+      playlists.refresh(),
+      settings.refresh(),
+    ]),
+  );
+  // Home stays open under the player's other screens, so this speaks for them too.
+  useAnnouncement(spokenSummaryOf(onTv));
+  if (!player) return null;
+
+  const restart = {
+    label: 'Restart the schedule',
+    onPress: () => run('restart', playback.restartSchedule),
+  };
+  const choosePlaylist = {
+    label: 'Choose a playlist',
+    onPress: () => router.navigate(routes.page(playerId, 'playlists')),
+  };
+  const stopFile = {
+    label: 'Stop a file started elsewhere',
+    onPress: () =>
+      run('stop-file', playback.stopFile, () =>
+        showToast('success', 'Any single file is now stopped'),
+      ),
+  };
+  const menu = [editPlayerAction(playerId), stopFile, onTv.hasSchedule && restart];
+
+  return (
+    <Screen
+      title={player.name}
+      headerActions={
+        <IconButton
+          label="More"
+          icon="ellipsis-horizontal-circle-outline"
+          onPress={() => openMenu(player.name, menu)}
+        />
+      }
+      footer={
+        <Button
+          label="Back to Signage"
+          icon="return-up-back"
+          isDisabled={!isUsable || onTv.mode !== 'manual' || busyWith !== null}
+          isBusy={busyWith === 'back'}
+          onPress={() => run('back', playback.backToSignage)}
+        />
+      }
+    >
+      <Scroll onRefresh={refresh}>
+        <ConnectionStatus
+          status={statusOf(health)}
+          detail={formatFacts(formatAddress(player), version && `Version ${version}`)}
+        />
+        <ConnectionBanner remote={remote} />
+        <Touchable
+          label="Now Playing"
+          aria-valuetext={spokenSummaryOf(onTv)}
+          onPress={() => router.navigate(routes.page(playerId, 'now-playing'))}
+        >
+          <OnTvCard remote={remote} onTv={onTv} />
+        </Touchable>
+        {onTv.activity === 'no-playlist' && (
+          <Button
+            {...(onTv.hasSchedule ? restart : choosePlaylist)}
+            isDisabled={!isUsable}
+            isBusy={busyWith === 'restart'}
+          />
+        )}
+        <OpenUploads remote={remote} />
+        <Tiles remote={remote} />
+      </Scroll>
+    </Screen>
+  );
+});

@@ -1,0 +1,130 @@
+import { type PropsWithChildren, type ReactNode } from 'react';
+import { type PressableProps, StyleSheet, Switch, View } from 'react-native';
+
+import { Icon } from './icon';
+import { layout } from './layout';
+import { Text } from './text';
+import { SPACE, TARGET_SIZE, useColors } from './theme';
+import { Touchable } from './touchable';
+
+type Content = PropsWithChildren<{
+  title: string;
+  detail?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}>;
+
+/** A row of a group or a list. Children go under its title and detail. */
+export function Row({ title, detail, leading, trailing, children }: Content): ReactNode {
+  return (
+    <View style={styles.row}>
+      {leading}
+      <View style={styles.texts}>
+        <Text numberOfLines={3}>{title}</Text>
+        {detail ? (
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+type PressableRowProps = Content &
+  Pick<
+    PressableProps,
+    'onPress' | 'onLongPress' | 'disabled' | 'role' | 'aria-checked' | 'aria-busy'
+  > & {
+    /** What a screen reader says after the title, if that is more than the detail. */
+    spokenDetail?: string;
+  };
+
+export function PressableRow({
+  title,
+  detail,
+  spokenDetail = detail,
+  leading,
+  trailing,
+  children,
+  ...press
+}: PressableRowProps): ReactNode {
+  return (
+    <Touchable {...press} label={title} aria-valuetext={spokenDetail} style={styles.pressable}>
+      <Row title={title} detail={detail} leading={leading} trailing={trailing}>
+        {children}
+      </Row>
+    </Touchable>
+  );
+}
+
+export function Chevron(): ReactNode {
+  return <Icon name="chevron-forward" color="outline" size={18} />;
+}
+
+type ToggleProps = Content & { isOn: boolean; onChange(isOn: boolean): void };
+
+export function CheckRow({ isOn, onChange, ...content }: ToggleProps): ReactNode {
+  return (
+    <PressableRow
+      {...content}
+      role="checkbox"
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      trailing={
+        <Icon
+          name={isOn ? 'checkmark-circle' : 'ellipse-outline'}
+          color={isOn ? 'accent' : 'outline'}
+          size={26}
+        />
+      }
+    />
+  );
+}
+
+export function SwitchRow({ isOn, onChange, ...content }: ToggleProps): ReactNode {
+  const { accent, outline, onGlass } = useColors();
+  return (
+    <Row
+      {...content}
+      trailing={
+        <Switch
+          aria-label={content.title}
+          value={isOn}
+          onValueChange={onChange}
+          trackColor={{ true: accent, false: outline }}
+          thumbColor={onGlass}
+        />
+      }
+    />
+  );
+}
+
+export function ValueRow({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      style={[styles.row, layout.wrappingLine, layout.spread]}
+    >
+      <Text>{label}</Text>
+      <Text color="muted" style={layout.shrink}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.md,
+    minHeight: TARGET_SIZE,
+  },
+  texts: { flex: 1, gap: 2 },
+  pressable: { flexGrow: 1, flexShrink: 1 },
+});

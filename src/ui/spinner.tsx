@@ -1,0 +1,8 @@
+import { type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { type ColorName, useColors } from './theme';
+
+export function Spinner({ color = 'muted' }: { color?: ColorName }): ReactNode {
+  return <ActivityIndicator aria-hidden color={useColors()[color]} />;
+}
