@@ -1,0 +1,19 @@
+const { logicProject, phoneProject } = require('./test/support/jest-project');
+
+/** What draws screens or calls native modules runs as both phones. The rest needs to run once. */
+const ON_BOTH_PHONES = '<rootDir>/test/(acceptance|screens|phone)/';
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    ...['ios', 'android'].map((platform) => ({
+      ...phoneProject(platform),
+      testMatch: [`${ON_BOTH_PHONES}**/*.test.{ts,tsx}`],
+    })),
+    {
+      ...logicProject(),
+      testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: [ON_BOTH_PHONES],
+    },
+  ],
+};
