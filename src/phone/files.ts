@@ -3,8 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { type Files } from '../services';
 
 const JOBS_FOLDER = 'upload-jobs';
-/** Where expo-file-system writes a multipart body on iOS. A killed app leaves it behind. */
-const MULTIPART_FOLDER = 'uploads';
+/** Where Expo's modules write in the cache. `uploads` holds the multipart bodies on iOS. */
+const LIBRARY_FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator', 'uploads'];
 
 function jobFolder(jobId: string): Directory {
   return new Directory(Paths.document, JOBS_FOLDER, jobId);
@@ -26,8 +26,10 @@ export const files: Files = {
 
   freeBytes: () => Paths.availableDiskSpace,
 
+  // The compressor and view-shot also write outside the cache folder, so the scheme decides. The
+  // only original that the picker hands over is a `content:` URI, on Android.
   removeTemporary(uri) {
-    if (uri.startsWith(Paths.cache.uri)) remove(new File(uri));
+    if (uri.startsWith('file:')) remove(new File(uri));
   },
 
   async copyForJob(jobId, uri, fileName) {
@@ -49,7 +51,7 @@ export const files: Files = {
   removeJobCopy: (jobId) => remove(jobFolder(jobId)),
 
   removeLeftovers(jobIds) {
-    remove(new Directory(Paths.cache, MULTIPART_FOLDER));
+    for (const name of LIBRARY_FOLDERS) remove(new Directory(Paths.cache, name));
     entriesOf(new Directory(Paths.document, JOBS_FOLDER))
       .filter((folder) => !jobIds.includes(folder.name))
       .forEach(remove);
