@@ -1,6 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 
 import { type PickedFile } from '../model/upload';
+import { UserError } from '../model/user-error';
 import { type Gallery } from '../services';
 
 function toPickedFile({
@@ -26,16 +27,24 @@ export const gallery: Gallery = {
   },
 
   async pick(limit) {
-    const { assets } = await ImagePicker.launchImageLibraryAsync({
-      mediaTypes: ['images', 'videos'],
-      allowsMultipleSelection: true,
-      orderedSelection: true,
-      selectionLimit: limit,
-      // At full quality the picker copies the file as it is, which keeps a GIF moving.
-      quality: 1,
-      // Without this, a video that is kept only in iCloud fails.
-      shouldDownloadFromNetwork: true,
-    });
-    return (assets ?? []).map(toPickedFile);
+    try {
+      const { assets } = await ImagePicker.launchImageLibraryAsync({
+        mediaTypes: ['images', 'videos'],
+        allowsMultipleSelection: true,
+        orderedSelection: true,
+        selectionLimit: limit,
+        // At full quality the picker copies the file as it is, which keeps a GIF moving.
+        quality: 1,
+        // Without this, a video that is kept only in iCloud fails.
+        shouldDownloadFromNetwork: true,
+      });
+      return (assets ?? []).map(toPickedFile);
+    } catch (cause) {
+      // One file that the picker cannot copy fails the whole pick.
+      throw new UserError(
+        'A chosen file could not be read. It may be damaged, or kept in the cloud with no internet to fetch it, or this phone may be full.',
+        { cause },
+      );
+    }
   },
 };
