@@ -7,7 +7,7 @@ import { type Network } from '../services';
 const NOT_ON_A_NETWORK = /^(0\.0\.0\.0$|169\.254\.)/;
 
 // The address decides, not the network type: Android reports mobile data while on a Wi-Fi that has
-// no internet, and a VPN hides the type on both phones.
+// no internet.
 async function wifiAddress(): Promise<string | null> {
   const address = await getIpAddressAsync();
   return NOT_ON_A_NETWORK.test(address) ? null : address;
