@@ -1,6 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -10,9 +10,14 @@ import { type App, AppContext, createApp } from './state/app';
 
 const routes = require.context('./app');
 
+/** Android mounts the root again when the language or text size changes, with uploads still running. */
+const runningApps = new WeakMap<Services, App>();
+
 function start(services: Services): { app: App } | { error: unknown } {
   try {
-    return { app: createApp(services) };
+    const app = runningApps.get(services) ?? createApp(services);
+    runningApps.set(services, app);
+    return { app };
   } catch (error) {
     return { error };
   }
@@ -30,9 +35,10 @@ export function Root({ services }: { services: Services }): ReactNode {
 function RunningApp({ app }: { app: App }): ReactNode {
   useEffect(() => {
     // iOS is "inactive" under a permission prompt, with the app still in view.
-    const listener = AppState.addEventListener('change', (state) =>
-      app.remotes.setForeground(state !== 'background'),
-    );
+    const follow = (state: AppStateStatus): void =>
+      app.remotes.setForeground(state !== 'background');
+    follow(AppState.currentState);
+    const listener = AppState.addEventListener('change', follow);
     return () => listener.remove();
   }, [app]);
 

@@ -38,7 +38,7 @@ export type Gallery = {
 };
 
 export type Pictures = {
-  /** Writes a full-size JPEG with the rotation applied and no tags. */
+  /** Writes a JPEG of the fitted size, with the rotation applied and no tags. */
   toUprightJpeg(uri: string): Promise<Size & { uri: string }>;
   compress(uri: string, size: Size, quality: number): Promise<string>;
   /** Draws a view that is laid out at `size` pixels into a picture file. */

@@ -4,8 +4,8 @@ export const DEFAULT_PORT = 8000;
 const MAX_PORT = 65535;
 const MAX_OCTET = 255;
 const HOSTS_IN_SUBNET = 254;
-const PASTED_ADDRESS = /^(?:https?:\/\/)?([\d.,。 ]+)(?::(\d+))?(?:[/#?].*)?$/i;
-const OCTET_SEPARATOR = /[.,。]/;
+const PASTED_ADDRESS = /^(?:https?:\/\/)?([\d.,。٫ ]+)(?::(\d+))?(?:[/#?].*)?$/i;
+const OCTET_SEPARATOR = /[.,。٫]/;
 
 export type Address = { host: string; port: number };
 

@@ -4,6 +4,7 @@ import { type Problem, tidy } from './text';
 export const LINK_EXTENSION = 'weblink';
 /** "intranet:8080/menu" starts with a host and a port, not with a scheme. */
 const SCHEME = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))/i;
+const FULL_WIDTH = /[\uFF01-\uFF5E]/g;
 const MISTYPED_SCHEME = /^https?[;.]?\//i;
 const WEB_ADDRESS = /^(https?):\/\/((?:[^\s/?#@]+@)?)([^\s/?#@:\\<>"^|,%]+)(:\d{1,5})?([/?#].*)?$/i;
 
@@ -11,15 +12,16 @@ export type WebLink = { url: string; host: string };
 
 /** Reads an http or https address, and fills in a missing scheme. */
 export function readWebLink(typed: string): WebLink | null {
-  const text = tidy(typed);
+  const text = tidy(typed).replace(FULL_WIDTH, (character) => character.normalize('NFKC'));
   if (MISTYPED_SCHEME.test(text)) return null;
   const hasScheme = SCHEME.test(text);
   const match = WEB_ADDRESS.exec(hasScheme ? text : `https://${text.replace(/^\/\//, '')}`);
   if (!match) return null;
 
   const [, typedScheme = '', login = '', typedHost = '', port = '', rest = ''] = match;
-  const host = typedHost.normalize('NFKC').toLowerCase();
-  if (host.split('.').includes('')) return null;
+  const host = typedHost.toLowerCase();
+  const isMailAddress = !hasScheme && login !== '';
+  if (isMailAddress || host.split('.').includes('')) return null;
   const scheme = !hasScheme && isLocalHost(host) ? 'http' : typedScheme.toLowerCase();
   return { url: `${scheme}://${login}${host}${port}${rest.replaceAll(' ', '%20')}`, host };
 }

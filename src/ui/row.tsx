@@ -1,13 +1,13 @@
 import { type PropsWithChildren, type ReactNode } from 'react';
-import { type PressableProps, StyleSheet, Switch, View } from 'react-native';
+import { type PressableProps, StyleSheet, View } from 'react-native';
 
 import { Icon } from './icon';
 import { layout } from './layout';
 import { Text } from './text';
-import { SPACE, TARGET_SIZE, useColors } from './theme';
+import { SPACE, TARGET_SIZE } from './theme';
 import { Touchable } from './touchable';
 
-type Content = PropsWithChildren<{
+export type RowContent = PropsWithChildren<{
   title: string;
   detail?: string;
   leading?: ReactNode;
@@ -15,7 +15,7 @@ type Content = PropsWithChildren<{
 }>;
 
 /** A row of a group or a list. Children go under its title and detail. */
-export function Row({ title, detail, leading, trailing, children }: Content): ReactNode {
+export function Row({ title, detail, leading, trailing, children }: RowContent): ReactNode {
   return (
     <View style={styles.row}>
       {leading}
@@ -33,7 +33,7 @@ export function Row({ title, detail, leading, trailing, children }: Content): Re
   );
 }
 
-type PressableRowProps = Content &
+type PressableRowProps = RowContent &
   Pick<
     PressableProps,
     'onPress' | 'onLongPress' | 'disabled' | 'role' | 'aria-checked' | 'aria-busy'
@@ -62,44 +62,6 @@ export function PressableRow({
 
 export function Chevron(): ReactNode {
   return <Icon name="chevron-forward" color="outline" size={18} />;
-}
-
-type ToggleProps = Content & { isOn: boolean; onChange(isOn: boolean): void };
-
-export function CheckRow({ isOn, onChange, ...content }: ToggleProps): ReactNode {
-  return (
-    <PressableRow
-      {...content}
-      role="checkbox"
-      aria-checked={isOn}
-      onPress={() => onChange(!isOn)}
-      trailing={
-        <Icon
-          name={isOn ? 'checkmark-circle' : 'ellipse-outline'}
-          color={isOn ? 'accent' : 'outline'}
-          size={26}
-        />
-      }
-    />
-  );
-}
-
-export function SwitchRow({ isOn, onChange, ...content }: ToggleProps): ReactNode {
-  const { accent, outline, onGlass } = useColors();
-  return (
-    <Row
-      {...content}
-      trailing={
-        <Switch
-          aria-label={content.title}
-          value={isOn}
-          onValueChange={onChange}
-          trackColor={{ true: accent, false: outline }}
-          thumbColor={onGlass}
-        />
-      }
-    />
-  );
 }
 
 export function ValueRow({ label, value }: { label: string; value: string }): ReactNode {

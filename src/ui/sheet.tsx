@@ -14,7 +14,11 @@ type Props = PropsWithChildren<{ title: string; onClose(): void; isDark?: boolea
 export function Sheet({ title, onClose, isDark, children }: Props): ReactNode {
   const { glass, ground } = useColors();
   return (
-    <Modal animationType="slide" onRequestClose={onClose}>
+    <Modal
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      animationType="slide"
+      onRequestClose={onClose}
+    >
       {/* A modal is a window of its own, with its own safe area. */}
       <SafeAreaProvider style={{ backgroundColor: isDark ? glass : ground }}>
         <KeyboardAvoidingView behavior="padding" style={layout.fill}>

@@ -4,5 +4,11 @@ import { ActivityIndicator } from 'react-native';
 import { type ColorName, useColors } from './theme';
 
 export function Spinner({ color = 'muted' }: { color?: ColorName }): ReactNode {
-  return <ActivityIndicator aria-hidden color={useColors()[color]} />;
+  return (
+    <ActivityIndicator
+      accessibilityElementsHidden
+      importantForAccessibility="no-hide-descendants"
+      color={useColors()[color]}
+    />
+  );
 }

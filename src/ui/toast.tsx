@@ -28,6 +28,8 @@ export function Toasts(): ReactNode {
     <Toaster
       theme={useScheme()}
       visibleToasts={2}
+      // On iOS, the overlay would keep VoiceOver away from the rest of the screen.
+      fullWindowOverlay={false}
       toastOptions={{
         style: { backgroundColor: surface, borderColor: separator, borderWidth: 1 },
         titleStyle: { ...TYPE.detail, color: text },

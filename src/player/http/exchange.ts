@@ -37,8 +37,9 @@ export async function exchange(
       redirect: 'manual',
       signal: timeout.signal,
     });
-    const body = await response.text();
-    // After an abort, Android resolves with the part of the body that had arrived.
+    // On Android, `text()` never ends if it starts after an abort, and gives part of the body if it
+    // is under way during one.
+    const body = timeout.signal.aborted ? '' : await response.text();
     if (timeout.signal.aborted) throw new PlayerError('unreachable');
     return { status: response.status, headers: response.headers, body };
   } catch {

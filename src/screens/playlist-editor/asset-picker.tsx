@@ -9,7 +9,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { FieldNote } from '../../ui/form-field';
 import { List } from '../../ui/list';
-import { CheckRow } from '../../ui/row';
+import { CheckRow } from '../../ui/toggle-rows';
 import { Sheet } from '../../ui/sheet';
 import { SPACE } from '../../ui/theme';
 import { AssetFilter, NoMatches, useAssetFilter } from '../shared/asset-filter';

@@ -21,7 +21,7 @@ import { Touchable } from '../../ui/touchable';
 import { type RemoteProps } from '../shared/for-player';
 import { PlaylistItemRow } from '../shared/playlist-item-row';
 
-const DRAG_DELAY_MS = 120;
+export const DRAG_DELAY_MS = 120;
 const DURATION_FIELD_WIDTH = 104;
 
 type Props = RemoteProps & {

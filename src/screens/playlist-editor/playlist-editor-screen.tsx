@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { useSnapshot } from 'valtio';
 
@@ -21,7 +22,7 @@ import { forPlayer, type RemoteProps } from '../shared/for-player';
 import { PlayerScreen } from '../shared/player-screen';
 import { AssetPicker } from './asset-picker';
 import { EditorFooter } from './editor-footer';
-import { EditorRow } from './editor-row';
+import { DRAG_DELAY_MS, EditorRow } from './editor-row';
 
 function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
   return <KeyboardScrollView {...props} />;
@@ -41,6 +42,8 @@ export const PlaylistEditorScreen = forPlayer(function PlaylistEditor({
   const { control } = useForm<PlaylistForm>({ mode: 'all', defaultValues: initial });
   const { fields, append, move, remove } = useFieldArray({ control, name: 'rows' });
   const [isPicking, setIsPicking] = useState(false);
+  // A drag that waits for the handle's long press does not compete with the swipe back.
+  const [dragGesture] = useState(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20));
   // The player has no call to rename a playlist.
   const isNameFixed = useSnapshot(draft.state).name !== null;
 
@@ -77,6 +80,7 @@ export const PlaylistEditorScreen = forPlayer(function PlaylistEditor({
         onReorder={({ from, to }) => move(from, to)}
         renderScrollComponent={renderScrollView}
         contentContainerStyle={styles.content}
+        panGesture={dragGesture}
         windowSize={5}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -71,7 +71,7 @@ export function CameraSheet({
         {photoUri && (
           <Image
             accessible
-            aria-label="The photo"
+            accessibilityLabel="The photo"
             source={photoUri}
             cachePolicy="none"
             contentFit="contain"

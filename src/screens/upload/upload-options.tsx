@@ -9,7 +9,7 @@ import { type UploadOrder } from '../../state/uploads/uploads';
 import { FieldNote } from '../../ui/form-field';
 import { Group } from '../../ui/group';
 import { layout } from '../../ui/layout';
-import { CheckRow, SwitchRow } from '../../ui/row';
+import { CheckRow, SwitchRow } from '../../ui/toggle-rows';
 import { Text } from '../../ui/text';
 import { statusOf } from '../shared/connection-status';
 import { ShowForChoices } from '../shared/show-for-choices';

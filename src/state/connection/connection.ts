@@ -52,6 +52,7 @@ export function createConnection(
 
   async function send<Result>(call: Call<Result>): Promise<Result> {
     const sentWith = getClient();
+    const reportFailure = health.attempt();
     const [outcome] = await Promise.allSettled([call(sentWith)]);
     // The player was edited or deleted meanwhile, so this may be another device's answer.
     if (sentWith !== client) throw new PlayerError('unreachable');
@@ -59,7 +60,7 @@ export function createConnection(
 
     const error: unknown = outcome.reason;
     if (isPlayerError(error, 'unreachable')) isRecognised = false;
-    if (error instanceof PlayerError) health.failed(error.kind);
+    if (error instanceof PlayerError) reportFailure(error.kind);
     throw error;
   }
 

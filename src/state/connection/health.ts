@@ -21,6 +21,8 @@ export type HealthState = {
 type Health = {
   state: HealthState;
   answered(): void;
+  /** Call as a request leaves, and call what it answers if the request fails. */
+  attempt(): (kind: PlayerErrorKind) => void;
   failed(kind: PlayerErrorKind): void;
   setPolling(isPolling: boolean): void;
   forget(): void;
@@ -103,6 +105,13 @@ export function createHealth(players: Players, playerId: string): Health {
     state,
     answered,
     failed,
+    attempt() {
+      const failuresBefore = failures;
+      return (kind) => {
+        // Requests that were under way together and fail together are one failure, not a row of them.
+        if (failures <= failuresBefore) failed(kind);
+      };
+    },
     setPolling(value) {
       isPolling = value;
       restartSilenceTimer();

@@ -3,6 +3,7 @@ import { ref } from 'valtio';
 
 import { type Asset, assetNamed, lacksDetails, withKnownDetails } from '../../model/asset';
 import { freeFileName } from '../../model/file-name';
+import { isUnanswered } from '../../player/player-error';
 import { loadAssets, replaceAssets, saveAssetDetails } from '../../storage/assets';
 import { type Database } from '../../storage/database';
 import { type Connection } from '../connection/connection';
@@ -30,6 +31,8 @@ export function createAssets(database: Database, playerId: string, connection: C
   });
   const { state } = list;
   let listedWithoutDetails: string[] = [];
+  /** A link that may be on the player already, so that saving it again makes no second one. */
+  let unansweredLink: { wantedName: string; url: string; fileName: string } | null = null;
 
   async function fetchList(): Promise<Asset[]> {
     const listed = await connection.read((client) => client.listAssets());
@@ -71,10 +74,25 @@ export function createAssets(database: Database, playerId: string, connection: C
       details.want(listedWithoutDetails);
     },
     async addLink(wantedName, url) {
-      const asset = assetNamed(freeFileName(wantedName, namesOf(await refresh())));
-      await connection.command((client) => client.addLink(asset.fileName, url));
-      add(asset);
-      return asset;
+      const names = namesOf(await refresh());
+      const earlier = unansweredLink;
+      unansweredLink = null;
+      if (
+        earlier?.wantedName === wantedName &&
+        earlier.url === url &&
+        names.includes(earlier.fileName)
+      ) {
+        return assetNamed(earlier.fileName);
+      }
+      const fileName = freeFileName(wantedName, names);
+      try {
+        await connection.command((client) => client.addLink(fileName, url));
+      } catch (error) {
+        if (isUnanswered(error)) unansweredLink = { wantedName, url, fileName };
+        throw error;
+      }
+      add(assetNamed(fileName));
+      return assetNamed(fileName);
     },
     async remove(fileName) {
       await connection.command((client) => client.deleteAsset(fileName));
