@@ -2,7 +2,7 @@ import { type Asset } from './asset';
 import { type PlayerStatus, TV_OFF } from './status';
 
 /** How long a player may take to show a command in its status. */
-export const START_GRACE_MS = 5_000;
+export const START_GRACE_MS = 10_000;
 /** A playlist stop brings 20 to 30 s of black, during which status cannot be believed. */
 const RETURN_WINDOW_MS = 45_000;
 
@@ -97,8 +97,9 @@ export function afterStatus(takeover: Takeover, status: PlayerStatus, askedAt: n
   const current = status.currentPlaylist;
   if (current === null || isSettling(takeover, askedAt)) return takeover;
   if (current === takeover.playlist?.name) return takeover;
-  if (current === takeover.playlist?.replaces) {
-    return { ...takeover, playlist: { name: current, isConfirmed: false, replaces: null } };
+  // Of several plays with no answer, any one may be the one that arrived.
+  if (takeover.playlist?.replaces && current !== TV_OFF) {
+    return { ...takeover, playlist: { ...takeover.playlist, name: current } };
   }
   return { ...takeover, playlist: null, playlistBefore: current === TV_OFF ? null : current };
 }

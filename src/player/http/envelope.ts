@@ -34,9 +34,12 @@ export function readReply<Data>(reply: Reply, schema: z.ZodType<Data>): Data {
   if (success === null && message === null) throw new PlayerError('not-a-player');
   if (success === false) throw refusalFor(message ?? '');
 
-  const result = schema.safeParse(data);
-  if (!result.success) throw new PlayerError('unreadable');
-  return result.data;
+  try {
+    return schema.parse(data);
+  } catch {
+    // Not `safeParse`: data that is nested too deeply throws a RangeError through it.
+    throw new PlayerError('unreadable');
+  }
 }
 
 function refusalFor(message: string): PlayerError {

@@ -63,7 +63,7 @@ export function fileDetailsReply(fileName: string): z.ZodType<Asset> {
   });
 }
 
-const storedName = z.object({ name: z.string().min(1) }).transform((file) => file.name);
+const storedName = z.object({ name: z.string().refine(fitsInUrl) }).transform((file) => file.name);
 
 /** The open server answers with a list, and the API reference shows one record. */
 export const uploadReply = z.union([

@@ -11,6 +11,7 @@ import {
   parseJson,
   readableRows,
 } from './fields';
+import { fitsInUrl } from './names';
 
 /** Where a player names a playlist, it gives either the name or the whole playlist. */
 export const playlistName = z.union([
@@ -38,7 +39,7 @@ function toItem(row: unknown, order: number): PlaylistItem {
 }
 
 export const playlistListReply = readableRows(
-  z.object({ name: z.string().min(1), assets: z.array(z.unknown()).catch([]) }),
+  z.object({ name: z.string().refine(fitsInUrl), assets: z.array(z.unknown()).catch([]) }),
 ).transform((playlists): Playlist[] =>
   playlists
     .filter(({ name }) => name !== TV_OFF)

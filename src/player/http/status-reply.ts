@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { isOutsideSchedule, type PlayerStatus } from '../../model/status';
-import { optionalBytes, optionalFlag, optionalText, readableRows } from './fields';
+import { optionalBytes, optionalFlag, optionalText, orNull, readableRows } from './fields';
+import { isWholeText } from './names';
 import { playlistName } from './playlist-replies';
 
 export const statusReply = z
@@ -11,7 +12,7 @@ export const statusReply = z
     currentPlayingFile: optionalText,
     playlistsDeployed: readableRows(playlistName).catch([]),
     diskSpaceAvailable: optionalBytes,
-    cpuSerialNumber: optionalText,
+    cpuSerialNumber: orNull(z.string().refine(isWholeText)),
   })
   .transform((data): PlayerStatus => {
     // A stopped player can go on naming its last playlist.

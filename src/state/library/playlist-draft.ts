@@ -79,18 +79,16 @@ export function createPlaylistDraft(
     return recreate ? create(name, await playlists.refresh()) : null;
   }
 
-  return {
-    state,
-    owns,
-    async save(typedName, items) {
-      const fresh = await playlists.refresh();
-      const name =
-        state.name === null ? await create(typedName, fresh) : await claim(state.name, fresh);
-      if (name === null) return null;
-      state.name = name;
-      sentItems.push(items);
-      await playlists.saveItems(name, items);
-      return name;
-    },
-  };
+  async function save(typedName: string, items: readonly PlaylistItem[]): Promise<string | null> {
+    const fresh = await playlists.refresh();
+    const name =
+      state.name === null ? await create(typedName, fresh) : await claim(state.name, fresh);
+    if (name === null) return null;
+    state.name = name;
+    sentItems.push(items);
+    await playlists.saveItems(name, items);
+    return name;
+  }
+
+  return { state, owns, save: (name, items) => playlists.inTurn(() => save(name, items)) };
 }

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { type Playlist, type PlaylistItem, playlistOf } from '../../model/playlist';
 import { type Database } from '../../storage/database';
 import { loadPlaylists, replacePlaylists } from '../../storage/playlists';
@@ -8,6 +10,8 @@ import { createSavedList, type ListState } from './saved-list';
 export type Playlists = {
   state: ListState<Playlist>;
   refresh(): Promise<Playlist[]>;
+  /** Saves take turns, so that the list that one has checked is not changed by another. */
+  inTurn<Result>(save: () => Promise<Result>): Promise<Result>;
   saveItems(name: string, items: readonly PlaylistItem[]): Promise<void>;
   remove(name: string): Promise<void>;
 };
@@ -26,6 +30,7 @@ export function createPlaylists(
   return {
     state,
     refresh,
+    inTurn: pLimit(1),
     async saveItems(name, items) {
       await connection.command((client) => client.savePlaylistItems(name, items));
       const saved = playlistOf(name, items);

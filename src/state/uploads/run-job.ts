@@ -43,7 +43,8 @@ async function upload({ job, jobs, remote, files, signal }: Run): Promise<Asset>
     files,
     signal,
     reservedNames: jobs.state.all
-      .filter((other) => other.playerId === job.playerId && other.state === 'failed')
+      .filter((other) => other.playerId === job.playerId && other.id !== job.id)
+      .filter((other) => other.state !== 'done')
       .flatMap((other) => other.sentAs ?? []),
     onNamed: (sentAs, localUri) => jobs.change(job.id, { sentAs, localUri }),
     // Progress is shown but not saved.
