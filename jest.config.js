@@ -1,7 +1,7 @@
 const { logicProject, phoneProject } = require('./test/support/jest-project');
 
 /** What draws screens or calls native modules runs as both phones. The rest needs to run once. */
-const ON_BOTH_PHONES = '<rootDir>/test/(acceptance|screens|phone)/';
+const ON_BOTH_PHONES = '<rootDir>/test/(acceptance|screens|ui|phone)/';
 
 module.exports = {
   testTimeout: 120_000,

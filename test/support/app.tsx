@@ -42,7 +42,10 @@ export async function kill() {
   running = null;
   await act(async () => toast.dismiss());
   screen.unmount();
+  // Clearing the timers also puts the clock back to its start.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   await networkIdle();
 }
 

@@ -57,6 +57,7 @@ function phoneProject(platform) {
     setupFilesAfterEnv: [
       // `kill` in app.tsx takes the app down, after cutting its requests.
       '@testing-library/react-native/dont-cleanup-after-each',
+      '<rootDir>/test/support/node-globals.ts',
       '<rootDir>/test/support/native-mocks.ts',
       '<rootDir>/test/support/quiet-console.ts',
     ],

@@ -4,6 +4,10 @@ import { afterThisTest } from './cleanup';
 
 export const runningStandIns = new Set();
 
+export function addressOf({ host, port }) {
+  return { host, port };
+}
+
 export function bytes(length) {
   return new Uint8Array(length).fill(7);
 }

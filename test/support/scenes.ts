@@ -35,6 +35,15 @@ export async function openPlayers({ arrange = (_standIn) => {}, ...options } = {
   return { ...standIn, phone };
 }
 
+/** Players, with "Shop" and "Cafe" saved. */
+export async function openTwoPlayers() {
+  const [shop, cafe, phone] = [await startPlayer(), await startPlayer(), await createPhone()];
+  await phone.savePlayer('Shop', shop);
+  await phone.savePlayer('Cafe', cafe);
+  await launch(phone);
+  return { shop, cafe, phone };
+}
+
 async function openByTapping(names, options) {
   const scene = await openPlayers(options);
   for (const name of names) await tap(name);

@@ -53,22 +53,17 @@ export async function type(label, text) {
   await settle();
 }
 
-export async function toggle(name) {
-  const control = screen.getByRole('switch', { name });
-  fireEvent(control, 'valueChange', !control.props.value);
-  await settle();
-}
-
 /** Picks from the open menu: the system's sheet on iOS, and the drawn one on Android. */
 export async function choose(label) {
   if (Platform.OS === 'ios') {
     const [{ options }, onChoice] = ActionSheetIOS.showActionSheetWithOptions.mock.lastCall;
     if (!options.includes(label)) throw new Error(`The menu has no "${label}"`);
-    await act(async () => onChoice(options.indexOf(label)));
+    await act(async () => void onChoice(options.indexOf(label)));
     return settle();
   }
   await wait(SHEET_ANIMATION_MS);
-  await userEvent.press(screen.getAllByRole('button', { name: label }).at(-1));
+  // A full touch would start Android's ripple, which needs a native view.
+  fireEvent.press(screen.getAllByRole('button', { name: label }).at(-1));
   await wait(SHEET_ANIMATION_MS);
 }
 
