@@ -49,6 +49,8 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  // Detox is installed in e2e/ only, by someone who has a simulator.
+  { files: ['e2e/**'], rules: { 'import/no-unresolved': ['error', { ignore: ['^detox'] }] } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
