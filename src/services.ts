@@ -62,7 +62,7 @@ export type Files = {
   removeLeftovers(jobIds: string[]): void;
 };
 
-export type Question = {
+type Question = {
   title: string;
   message: string;
   confirmLabel: string;

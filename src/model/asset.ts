@@ -2,7 +2,7 @@ import { tidy, withoutAccents } from './text';
 
 const MAX_OWN_THUMBNAIL_BYTES = 2_000_000;
 
-export const ASSET_TYPES = ['image', 'video', 'link', 'other'] as const;
+const ASSET_TYPES = ['image', 'video', 'link', 'other'] as const;
 export type AssetType = (typeof ASSET_TYPES)[number];
 
 /** A player may list names only, so everything but the type can be unknown for a while. */

@@ -1,7 +1,7 @@
 import { extensionOf, typeOf } from './asset';
 import { cleanFileName, freeFileName, type NameSource } from './file-name';
 
-export const MAX_PICTURE_EDGE_PX = 1920;
+const MAX_PICTURE_EDGE_PX = 1920;
 export const JPEG_QUALITY = 0.8;
 
 export type Size = { width: number; height: number };

@@ -13,7 +13,7 @@ export type FileToSend = {
   signal: AbortSignal;
 };
 
-export type StoredFile = { fileName: string; sizeBytes: number; mime: string };
+type StoredFile = { fileName: string; sizeBytes: number; mime: string };
 
 export type PictureSource = { uri: string; headers: Record<string, string> };
 

@@ -1,11 +1,13 @@
 import { type PropsWithChildren, type ReactNode } from 'react';
-import { type PressableProps, StyleSheet, View } from 'react-native';
+import { type PressableProps, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from './icon';
 import { layout } from './layout';
 import { Text } from './text';
 import { SPACE, TARGET_SIZE } from './theme';
 import { Touchable } from './touchable';
+
+const LARGE_TEXT_SCALE = 1.5;
 
 export type RowContent = PropsWithChildren<{
   title: string;
@@ -16,10 +18,13 @@ export type RowContent = PropsWithChildren<{
 
 /** A row of a group or a list. Children go under its title and detail. */
 export function Row({ title, detail, leading, trailing, children }: RowContent): ReactNode {
+  // Large text needs the row's whole width, so the picture goes above it.
+  const isStacked = useWindowDimensions().fontScale >= LARGE_TEXT_SCALE;
   return (
     <View style={styles.row}>
-      {leading}
+      {!isStacked && leading}
       <View style={styles.texts}>
+        {isStacked && leading}
         <Text numberOfLines={3}>{title}</Text>
         {detail ? (
           <Text variant="caption" color="muted">

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -57,6 +57,11 @@ function PlayerEditor({
   const testing = useAction();
   const saving = useAction();
   const liftGuard = useLeaveGuard(isDirty);
+  // A failure is about what was tested, and an edit needs its room above the keyboard.
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: () => setFailure(null) }),
+    [form],
+  );
 
   function openHome(id: string): void {
     liftGuard();

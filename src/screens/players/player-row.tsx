@@ -74,7 +74,7 @@ export const PlayerRow = memo(function PlayerRow({
         >
           <ConnectionStatus status={status} detail={lastReached(health)} />
           {showsTv && (
-            <View style={[layout.wrappingLine, styles.onTv]}>
+            <View style={[layout.line, styles.onTv]}>
               <ModeBadge mode={onTv.mode} />
               <Text variant="detail" numberOfLines={1} style={layout.shrink}>
                 {headlineOf(onTv)}

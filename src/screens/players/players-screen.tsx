@@ -36,13 +36,13 @@ export function PlayersScreen(): ReactNode {
           <ButtonRow>
             <Button
               label="Find players"
-              icon="search"
+
               kind="secondary"
               onPress={() => router.navigate(routes.find())}
             />
             <Button
               label="Add player"
-              icon="add"
+
               onPress={() => router.navigate(routes.newPlayer())}
             />
           </ButtonRow>

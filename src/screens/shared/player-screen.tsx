@@ -41,7 +41,7 @@ function ManualBar({ remote }: RemoteProps): ReactNode {
       style={[layout.line, styles.bar, { backgroundColor }]}
     >
       <Icon name="radio-outline" color="caution" />
-      <Text variant="label" color="caution" numberOfLines={1} style={layout.fill}>
+      <Text variant="label" color="caution" numberOfLines={2} style={layout.fill}>
         {label}
       </Text>
       <Icon name="chevron-forward" color="caution" size={18} />
