@@ -1,4 +1,4 @@
-import { nullIfFails } from '../../src/state/async';
+import { nullOnPlayerError } from '../../src/state/async';
 import { type Check, failed } from './check';
 
 /** Plays a file while `watch` runs. A file stop is harmless, so one follows whatever happens. */
@@ -24,6 +24,6 @@ export function letPlay({ terminal }: Check, seconds: number): Promise<void> {
 
 /** Null when status cannot be read. */
 export async function isInStatus(check: Check, fileName: string): Promise<boolean | null> {
-  const status = await nullIfFails(check.client.getStatus());
+  const status = await nullOnPlayerError(check.client.getStatus());
   return status && status.currentAsset === fileName;
 }

@@ -1,14 +1,14 @@
 import { hasSomethingToShow } from '../../src/model/playlist';
-import { firstScheduled } from '../../src/model/status';
-import { START_GRACE_MS } from '../../src/model/takeover';
+import { hasSchedule } from '../../src/model/status';
+import { RETURN_WINDOW_MS, START_GRACE_MS } from '../../src/model/takeover';
 import { isUnanswered } from '../../src/player/player-error';
-import { nullIfFails } from '../../src/state/async';
+import { nullOnPlayerError } from '../../src/state/async';
 import { type Check, failed } from './check';
 import { type Found } from './read-calls';
 
 const START_POLLS = 6;
 /** A playlist stop brings 20 to 30 s of black, during which status cannot be believed. */
-const RETURN_SEC = 45;
+const RETURN_SEC = RETURN_WINDOW_MS / 1000;
 
 type Play = 'on' | 'refused' | 'in-doubt';
 
@@ -21,7 +21,7 @@ export async function tryPlaylist(check: Check, found: Found, normal: string): P
   const outcome = await play(check, name);
   if (outcome === 'refused') return;
 
-  if (firstScheduled(found.status.scheduledPlaylists) !== null) {
+  if (hasSchedule(found.status.scheduledPlaylists)) {
     if (outcome === 'on' && (await stopOnce(check, name))) return;
     // A stop without a play of its own leaves the TV black, so in any doubt a play goes first.
     if ((await play(check, normal)) === 'on' && (await stopOnce(check, normal))) return;
@@ -41,7 +41,7 @@ async function play(check: Check, name: string): Promise<Play> {
 async function seeItOn(check: Check, name: string): Promise<boolean> {
   for (let polls = 0; polls < START_POLLS; polls += 1) {
     await check.terminal.waitRegardless(START_GRACE_MS);
-    const status = await nullIfFails(check.client.getStatus());
+    const status = await nullOnPlayerError(check.client.getStatus());
     if (status?.currentPlaylist === name) return true;
   }
   check.problems.push(`Status never showed “${name}” playing. Check the TV.`);

@@ -50,6 +50,7 @@ export function lacksDetails(asset: Asset): boolean {
 
 /** What the player says now, filled in from what the phone knew before. */
 export function withKnownDetails(fresh: Asset, known: Asset): Asset {
+  if (wasReplaced(fresh.sizeBytes, known.sizeBytes)) return fresh;
   return {
     ...fresh,
     sizeBytes: fresh.sizeBytes ?? known.sizeBytes,
@@ -57,6 +58,12 @@ export function withKnownDetails(fresh: Asset, known: Asset): Asset {
     durationSec: fresh.durationSec ?? known.durationSec,
     thumbnailUrl: fresh.thumbnailUrl ?? known.thumbnailUrl,
   };
+}
+
+/** Players round sizes to kilobytes, of either 1000 or 1024 bytes. A larger change is a new file. */
+function wasReplaced(sizeBytes: number | null, knownBytes: number | null): boolean {
+  if (sizeBytes === null || knownBytes === null) return false;
+  return Math.abs(sizeBytes - knownBytes) > 1024 + knownBytes * 0.025;
 }
 
 export function isOwnThumbnail({ type, sizeBytes }: Asset): boolean {
@@ -79,4 +86,8 @@ export function searchAssets(
 
 function searchable(text: string): string {
   return withoutAccents(text).toLowerCase().replace(/[‘’]/g, "'");
+}
+
+export function namesOf(assets: readonly Asset[]): string[] {
+  return assets.map((asset) => asset.fileName);
 }

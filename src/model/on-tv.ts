@@ -1,5 +1,6 @@
-import { firstScheduled, type Mode, type PlayerStatus, TV_OFF } from './status';
-import { isReturningToSchedule, type Takeover } from './takeover';
+import { formatFacts } from './format';
+import { hasSchedule, type Mode, type PlayerStatus, TV_OFF } from './status';
+import { isReturningToSchedule, isSettling, type Takeover } from './takeover';
 
 /** The answer to "what is on the TV?", from the player's status and this phone's takeover. */
 export type OnTv = {
@@ -19,7 +20,7 @@ export function modeOf(status: PlayerStatus | null, takeover: Takeover, now: num
 export function whatIsOnTv(status: PlayerStatus | null, takeover: Takeover, now: number): OnTv {
   return {
     mode: modeOf(status, takeover, now),
-    hasSchedule: firstScheduled(status?.scheduledPlaylists ?? []) !== null,
+    hasSchedule: hasSchedule(status?.scheduledPlaylists ?? []),
     file: null,
     playlist: null,
     ...contentOf(status, takeover, now),
@@ -33,6 +34,8 @@ function contentOf(
 ): Pick<OnTv, 'activity'> & Partial<OnTv> {
   if (takeover.file) return { activity: 'playing', file: takeover.file.name };
   if (takeover.playlist) {
+    const hasEnded = status?.currentPlaylist === null && !isSettling(takeover, now);
+    if (hasEnded) return { activity: 'no-playlist', file: status.currentAsset };
     const playlist = takeover.playlist.name;
     const file = status?.currentPlaylist === playlist ? status.currentAsset : null;
     return { activity: 'playing', playlist, file };
@@ -50,4 +53,10 @@ export function headlineOf({ activity, playlist, file }: OnTv): string {
   if (activity === 'returning') return 'Returning to the schedule';
   if (activity === 'tv-off') return 'The TV is switched off';
   return playlist ?? file ?? 'Nothing is playing';
+}
+
+export const MODE_LABELS: Record<Mode, string> = { signage: 'Signage', manual: 'Manual' };
+
+export function spokenSummaryOf(onTv: OnTv): string {
+  return onTv.activity === 'unknown' ? '' : formatFacts(MODE_LABELS[onTv.mode], headlineOf(onTv));
 }

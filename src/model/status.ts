@@ -9,7 +9,7 @@ export type PlayerStatus = {
   currentAsset: string | null;
   /** Null when no playlist is running. */
   currentPlaylist: string | null;
-  /** These three are null where status does not report them, as on piSignage. */
+  /** piSignage reports none of these three, so the app takes them from settings and the takeover. */
   paused: boolean | null;
   volumeSupported: boolean | null;
   version: string | null;
@@ -21,10 +21,9 @@ export type PlayerStatus = {
 /** The only proof of Manual mode that a piSignage status holds. */
 export function isOutsideSchedule(playlist: string | null, schedule: readonly string[]): boolean {
   if (playlist === null || playlist === TV_OFF) return false;
-  return firstScheduled(schedule) !== null && !schedule.includes(playlist);
+  return hasSchedule(schedule) && !schedule.includes(playlist);
 }
 
-/** A scheduled playlist that shows something, or null on a player with no schedule. */
-export function firstScheduled(schedule: readonly string[]): string | null {
-  return schedule.find((name) => name !== TV_OFF) ?? null;
+export function hasSchedule(scheduledPlaylists: readonly string[]): boolean {
+  return scheduledPlaylists.some((name) => name !== TV_OFF);
 }

@@ -4,7 +4,7 @@ import { type PlayerStatus, TV_OFF } from './status';
 /** How long a player may take to show a command in its status. */
 export const START_GRACE_MS = 10_000;
 /** A playlist stop brings 20 to 30 s of black, during which status cannot be believed. */
-const RETURN_WINDOW_MS = 45_000;
+export const RETURN_WINDOW_MS = 45_000;
 
 /** The choices for showing a picture for a while. */
 export const SHOW_FOR_MINUTES = [1, 5, 15, 60] as const;
@@ -23,8 +23,8 @@ export type TakenFile = {
 type TakenPlaylist = {
   name: string;
   isConfirmed: boolean;
-  /** Our earlier playlist, which is still on if an unconfirmed play never arrived. */
-  replaces: string | null;
+  /** Our other plays, any of which may be the one that is on while a play is unanswered. */
+  others: readonly string[];
 };
 
 /** What this phone put on a TV. A player does not report its mode, so the phone remembers. */
@@ -69,15 +69,19 @@ export function pauseToggled(takeover: Takeover, now: number): Takeover {
   return { ...takeover, file: { ...file, startedAt, pausedAt: null } };
 }
 
+function ourPlaylists({ playlist }: Takeover): string[] {
+  return playlist ? [...playlist.others, playlist.name] : [];
+}
+
 export function startingPlaylist(takeover: Takeover, name: string): Takeover {
-  const replaces = takeover.playlist?.replaces ?? takeover.playlist?.name ?? null;
-  return { ...takeover, playlist: { name, isConfirmed: false, replaces } };
+  const others = ourPlaylists(takeover).filter((other) => other !== name);
+  return { ...takeover, playlist: { name, isConfirmed: false, others } };
 }
 
 export function playlistStarted(takeover: Takeover, name: string): Takeover {
   return {
     ...takeover,
-    playlist: { name, isConfirmed: true, replaces: null },
+    playlist: { name, isConfirmed: true, others: [] },
     playlistStopAt: null,
   };
 }
@@ -97,10 +101,7 @@ export function afterStatus(takeover: Takeover, status: PlayerStatus, askedAt: n
   const current = status.currentPlaylist;
   if (current === null || isSettling(takeover, askedAt)) return takeover;
   if (current === takeover.playlist?.name) return takeover;
-  // Of several plays with no answer, any one may be the one that arrived.
-  if (takeover.playlist?.replaces && current !== TV_OFF) {
-    return { ...takeover, playlist: { ...takeover.playlist, name: current } };
-  }
+  if (ourPlaylists(takeover).includes(current)) return startingPlaylist(takeover, current);
   return { ...takeover, playlist: null, playlistBefore: current === TV_OFF ? null : current };
 }
 

@@ -28,6 +28,7 @@ export type UploadDraft = NameSource & {
 export type UploadJob = {
   id: string;
   playerId: string;
+  /** Where the job's copy was last seen. Each attempt looks it up again, as iOS can move it. */
   localUri: string;
   /** The name that the user asked for. */
   fileName: string;
@@ -57,6 +58,13 @@ export function finalNamesOf(
     names.push(freeFileName(cleanFileName(draft.name, draft), [...namesOnPlayer, ...names]));
   }
   return names;
+}
+
+/** Names under which the files of unfinished jobs may still turn up on a player. */
+export function reservedNames(jobs: readonly UploadJob[], playerId: string): string[] {
+  return jobs
+    .filter((job) => job.playerId === playerId && job.state !== 'done')
+    .flatMap((job) => job.sentAs ?? []);
 }
 
 export function isUnderWay(job: UploadJob): boolean {

@@ -1,30 +1,36 @@
 import { modeOf } from './on-tv';
-import { firstScheduled, type PlayerStatus } from './status';
+import { hasSchedule, type PlayerStatus } from './status';
 import { type Takeover } from './takeover';
 
 /** What the playlist on a TV needs to hand the screen back, once any file is stopped. */
 export type WayBack =
-  | { step: 'nothing' }
-  | { step: 'keep-playing' }
-  | { step: 'stop' | 'play-previous' | 'restart-schedule'; playlist: string };
+  | { step: 'nothing' | 'keep-playing' | 'restart-schedule' }
+  | { step: 'stop' | 'play-previous'; playlist: string };
 
-/**
- * A second playlist stop leaves the TV black, so a bare stop is only for a play that the player
- * accepted from this phone and still shows. In any doubt, a play goes first.
- */
 export function wayBack(status: PlayerStatus, takeover: Takeover, now: number): WayBack {
   const ours = takeover.playlist;
   if (modeOf(status, { ...takeover, file: null }, now) === 'signage') return { step: 'nothing' };
 
-  const scheduled = firstScheduled(status.scheduledPlaylists);
-  if (scheduled === null) {
+  if (!hasSchedule(status.scheduledPlaylists)) {
     const previous = takeover.playlistBefore;
     if (previous === null || previous === ours?.name) return { step: 'keep-playing' };
     return { step: 'play-previous', playlist: previous };
   }
 
-  if (ours?.isConfirmed && status.currentPlaylist === ours.name) {
-    return { step: 'stop', playlist: ours.name };
-  }
-  return { step: 'restart-schedule', playlist: scheduled };
+  // A stop with no play before it leaves the TV black, so a bare stop needs proof that our play
+  // still holds. Status gives none for a scheduled playlist, which is also on after a restart.
+  const isSurelyOurs =
+    ours?.isConfirmed &&
+    status.currentPlaylist === ours.name &&
+    !status.scheduledPlaylists.includes(ours.name);
+  return isSurelyOurs ? { step: 'stop', playlist: ours.name } : { step: 'restart-schedule' };
+}
+
+/** The scheduled playlist to play and stop. The one that is on disturbs the TV least. */
+export function playlistForRestart(
+  status: PlayerStatus,
+  playable: readonly string[],
+): string | null {
+  const candidates = status.scheduledPlaylists.filter((name) => playable.includes(name));
+  return candidates.find((name) => name === status.currentPlaylist) ?? candidates[0] ?? null;
 }

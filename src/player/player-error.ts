@@ -37,5 +37,5 @@ export function isPlayerError(error: unknown, ...kinds: PlayerErrorKind[]): erro
 
 /** True when no readable answer came, so the player may have done what it was asked. */
 export function isUnanswered(error: unknown): error is PlayerError {
-  return isPlayerError(error, 'unreachable', 'unreadable', 'player-fault', 'not-a-player');
+  return isPlayerError(error, 'unreachable', 'unreadable', 'player-fault');
 }

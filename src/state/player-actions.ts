@@ -20,7 +20,7 @@ export async function editPlayer(
   details: PlayerDetails,
 ): Promise<void> {
   await players.edit(playerId, details);
-  remotes.tv(playerId).connection.reconnect();
+  remotes.reconnect(playerId);
 }
 
 /** Asks first, then removes all that the phone holds for the player. The player is sent nothing. */
@@ -28,7 +28,7 @@ export async function deletePlayer(
   { services, players, remotes, uploads }: App,
   playerId: string,
 ): Promise<void> {
-  const isManual = remotes.tv(playerId).playback.state.onTv.mode === 'manual';
+  const isManual = remotes.basic(playerId).playback.state.onTv.mode === 'manual';
   const isConfirmed = await services.dialogs.confirm({
     title: `Delete “${players.get(playerId).name}”?`,
     message: `Its password and saved lists are removed from this phone. The player itself is not changed${isManual ? ', so its TV stays in Manual mode' : ''}.`,
@@ -55,13 +55,16 @@ export async function acceptOtherPlayer(
     confirmLabel: 'Use this player',
   });
   if (!isConfirmed) return;
-  const { connection, playback } = remotes.tv(playerId);
+  const { connection, playback } = remotes.basic(playerId);
   players.note(playerId, { serial: null });
   connection.reconnect();
   playback.forget();
 }
 
-/** Signs in at an address that the user picked, and moves the player there if it is the same one. */
+/**
+ * Signs in at an address that the user picked, and moves the player there if it is the same one.
+ * A saved player that held the address gets this one's old address.
+ */
 export async function moveIfSamePlayer(
   { services, players, remotes }: App,
   playerId: string,
@@ -83,7 +86,7 @@ export async function moveIfSamePlayer(
       confirmLabel: 'Use this address',
     }));
   if (!isSame) return false;
-  for (const moved of players.move(playerId, address)) remotes.tv(moved.id).connection.reconnect();
+  for (const moved of players.move(playerId, address)) remotes.reconnect(moved.id);
   return true;
 }
 
@@ -92,7 +95,7 @@ export async function allBackToSignage({ players, remotes }: App): Promise<void>
   const failures: string[] = [];
   await Promise.all(
     players.state.all.map(async ({ id, name }) => {
-      const { playback } = remotes.tv(id);
+      const { playback } = remotes.basic(id);
       try {
         if (playback.state.onTv.mode === 'manual') await playback.backToSignage();
       } catch (error) {

@@ -4,43 +4,50 @@ import { type Connection, createConnection } from './connection/connection';
 import { type Assets, createAssets } from './library/assets';
 import { createPlaylists, type Playlists } from './library/playlists';
 import { createPlayback, type Playback } from './playback/playback';
-import { createTakeoverLog } from './playback/takeover-log';
+import { createTakeoverKeeper } from './playback/takeover-keeper';
 import { type Players } from './players';
 import { createSettings, type Settings } from './settings';
 import { createWifi, type Wifi } from './wifi';
 
 /** The stores that a row on Players needs. They are cheap to create. */
-export type Tv = { playerId: string; connection: Connection; playback: Playback };
+export type BasicRemote = { playerId: string; connection: Connection; playback: Playback };
 
 /** All the stores of one player. A reply can only ever land in its own player's. */
-export type Remote = Tv & { assets: Assets; playlists: Playlists; settings: Settings; wifi: Wifi };
+export type Remote = BasicRemote & {
+  assets: Assets;
+  playlists: Playlists;
+  settings: Settings;
+  wifi: Wifi;
+};
 
 export type Remotes = {
-  tv(playerId: string): Tv;
+  basic(playerId: string): BasicRemote;
   /** The first call reads the player's saved lists. */
   remote(playerId: string): Remote;
   setForeground(isForeground: boolean): void;
+  /** After a change of address or login, which also settles what a Wi-Fi change left open. */
+  reconnect(playerId: string): void;
   close(playerId: string): void;
 };
 
 /** Creates each player's stores when they are first needed, and once. */
 export function createRemotes(services: Services, database: Database, players: Players): Remotes {
-  const tvs = new Map<string, Tv>();
+  const basics = new Map<string, BasicRemote>();
   const remotes = new Map<string, Remote>();
   let isForeground = true;
 
-  function createTv(playerId: string): Tv {
+  function createBasic(playerId: string): BasicRemote {
     const connection = createConnection(services, players, playerId);
     connection.setForeground(isForeground);
-    const log = createTakeoverLog(database, playerId, connection);
-    return { playerId, connection, playback: createPlayback(connection, log, services.device) };
+    const keeper = createTakeoverKeeper(database, playerId, connection);
+    return { playerId, connection, playback: createPlayback(connection, keeper, services.device) };
   }
 
-  function createRemote(tv: Tv): Remote {
-    const { playerId, connection } = tv;
+  function createRemote(basic: BasicRemote): Remote {
+    const { playerId, connection } = basic;
     const settings = createSettings(connection);
     return {
-      ...tv,
+      ...basic,
       settings,
       assets: createAssets(database, playerId, connection),
       playlists: createPlaylists(database, playerId, connection),
@@ -48,30 +55,34 @@ export function createRemotes(services: Services, database: Database, players: P
     };
   }
 
-  function tv(playerId: string): Tv {
-    const found = tvs.get(playerId) ?? createTv(playerId);
-    tvs.set(playerId, found);
+  function basic(playerId: string): BasicRemote {
+    const found = basics.get(playerId) ?? createBasic(playerId);
+    basics.set(playerId, found);
     return found;
   }
 
   return {
-    tv,
+    basic,
     remote(playerId) {
-      const found = remotes.get(playerId) ?? createRemote(tv(playerId));
+      const found = remotes.get(playerId) ?? createRemote(basic(playerId));
       remotes.set(playerId, found);
       return found;
     },
     setForeground(value) {
       if (value === isForeground) return;
       isForeground = value;
-      for (const { connection } of tvs.values()) connection.setForeground(value);
+      for (const { connection } of basics.values()) connection.setForeground(value);
+    },
+    reconnect(playerId) {
+      remotes.get(playerId)?.wifi.dismissWatch();
+      basic(playerId).connection.reconnect();
     },
     close(playerId) {
       remotes.get(playerId)?.wifi.dismissWatch();
-      tvs.get(playerId)?.playback.close();
-      tvs.get(playerId)?.connection.close();
+      basics.get(playerId)?.playback.close();
+      basics.get(playerId)?.connection.close();
       remotes.delete(playerId);
-      tvs.delete(playerId);
+      basics.delete(playerId);
     },
   };
 }

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { proxy } from 'valtio';
 
 import { type PlayerSettings, stepVolume } from '../model/settings';
@@ -12,6 +13,15 @@ export type Settings = {
 /** A player's settings. They are read once a visit, and never saved on the phone. */
 export function createSettings(connection: Connection): Settings {
   const state = proxy<Settings['state']>({ current: null });
+  const oneAtATime = pLimit(1);
+
+  async function changeVolume(direction: 'up' | 'down'): Promise<void> {
+    const { current } = state;
+    if (!current || current.volume === null) return;
+    const volume = stepVolume(current.volume, direction);
+    await connection.command((client) => client.setVolume(volume));
+    state.current = { ...current, volume };
+  }
 
   return {
     state,
@@ -20,12 +30,7 @@ export function createSettings(connection: Connection): Settings {
       state.current = settings;
       return settings;
     },
-    async changeVolume(direction) {
-      const { current } = state;
-      if (!current || current.volume === null) return;
-      const volume = stepVolume(current.volume, direction);
-      await connection.command((client) => client.setVolume(volume));
-      state.current = { ...current, volume };
-    },
+    // Quick taps take turns, so that each steps from the volume that the one before it set.
+    changeVolume: (direction) => oneAtATime(changeVolume, direction),
   };
 }

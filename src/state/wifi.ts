@@ -2,7 +2,7 @@ import { proxy } from 'valtio';
 
 import { type WifiConfig } from '../model/wifi';
 import { isPlayerError } from '../player/player-error';
-import { delay, nullIfFails } from './async';
+import { delay, nullOnPlayerError } from './async';
 import { type Connection } from './connection/connection';
 import { type Settings } from './settings';
 
@@ -14,6 +14,8 @@ const LATE_IN_WATCH_MS = 45_000;
 export type WifiWatch = {
   ssid: string;
   endsAt: number;
+  /** The change got no reply and kept the network's name, so nothing can show that it arrived. */
+  isUnprovable: boolean;
   /** `unchanged`: the player still answers, but on another network. */
   outcome: 'waiting' | 'joined' | 'unchanged' | 'lost';
 };
@@ -29,9 +31,14 @@ export type Wifi = {
 export function createWifi(connection: Connection, settings: Settings): Wifi {
   const state = proxy<Wifi['state']>({ watch: null });
 
-  async function watchOldAddress(ssid: string): Promise<void> {
+  async function watchOldAddress(ssid: string, isUnprovable: boolean): Promise<void> {
     const startedAt = Date.now();
-    const watch = proxy<WifiWatch>({ ssid, endsAt: startedAt + WATCH_MS, outcome: 'waiting' });
+    const watch = proxy<WifiWatch>({
+      ssid,
+      isUnprovable,
+      endsAt: startedAt + WATCH_MS,
+      outcome: 'waiting',
+    });
     state.watch = watch;
     let verdict: WifiWatch['outcome'] = 'lost';
     const deadline = setTimeout(() => (watch.outcome = verdict), WATCH_MS);
@@ -42,7 +49,7 @@ export function createWifi(connection: Connection, settings: Settings): Wifi {
       await delay(CHECK_INTERVAL_MS);
       if (state.watch !== watch) break;
       const isLate = Date.now() - startedAt >= LATE_IN_WATCH_MS;
-      const answer = await nullIfFails(settings.refresh());
+      const answer = await nullOnPlayerError(settings.refresh());
       if (!isLate || !answer) verdict = 'lost';
       else verdict = answer.wifi.ssid === ssid ? 'joined' : 'unchanged';
     }
@@ -54,15 +61,18 @@ export function createWifi(connection: Connection, settings: Settings): Wifi {
     state,
     scan: () => connection.read((client) => client.scanWifi()),
     async apply(config) {
-      await connection.command(async (client) => {
+      const wasAnswered = await connection.command(async (client) => {
         try {
           await client.setWifi(config);
+          return true;
         } catch (error) {
           // A player that switches networks often drops the connection before it answers.
           if (!isPlayerError(error, 'unreachable', 'unreadable')) throw error;
+          return false;
         }
       });
-      void watchOldAddress(config.ssid);
+      const keepsName = config.ssid === settings.state.current?.wifi.ssid;
+      void watchOldAddress(config.ssid, keepsName && !wasAnswered);
     },
     dismissWatch() {
       state.watch = null;

@@ -16,7 +16,7 @@ const takenFile = z.object({
 const takenPlaylist = z.object({
   name: z.string(),
   isConfirmed: z.boolean(),
-  replaces: z.string().nullable(),
+  others: z.array(z.string()),
 });
 
 const takeoverColumn = jsonColumn(

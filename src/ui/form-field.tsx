@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import {
   type Control,
@@ -79,7 +80,7 @@ export function FormField<Form extends FieldValues>(props: Props<Form>): ReactNo
 
 /** The line under a field: its error, or else its hint. */
 export function FieldNote({ error, hint }: { error?: string; hint?: string }): ReactNode {
-  useAnnouncement(error);
+  useAnnouncement(useIsFocused() ? error : undefined);
   const note = error ?? hint;
   return note ? (
     <Text variant="caption" color={error ? 'danger' : 'muted'}>

@@ -4,7 +4,7 @@ import { type PressableProps, StyleSheet, useWindowDimensions, View } from 'reac
 import { Icon } from './icon';
 import { layout } from './layout';
 import { Text } from './text';
-import { SPACE, TARGET_SIZE } from './theme';
+import { OPACITY, SPACE, TARGET_SIZE } from './theme';
 import { Touchable } from './touchable';
 
 const LARGE_TEXT_SCALE = 1.5;
@@ -39,12 +39,10 @@ export function Row({ title, detail, leading, trailing, children }: RowContent):
 }
 
 type PressableRowProps = RowContent &
-  Pick<
-    PressableProps,
-    'onPress' | 'onLongPress' | 'disabled' | 'role' | 'aria-checked' | 'aria-busy'
-  > & {
+  Pick<PressableProps, 'onPress' | 'onLongPress' | 'role' | 'aria-checked' | 'aria-busy'> & {
     /** What a screen reader says after the title, if that is more than the detail. */
     spokenDetail?: string;
+    disabled?: boolean;
   };
 
 export function PressableRow({
@@ -54,10 +52,20 @@ export function PressableRow({
   leading,
   trailing,
   children,
+  disabled,
+  onPress,
   ...press
 }: PressableRowProps): ReactNode {
   return (
-    <Touchable {...press} label={title} aria-valuetext={spokenDetail} style={styles.pressable}>
+    <Touchable
+      {...press}
+      label={title}
+      aria-valuetext={spokenDetail}
+      // Only the tap is switched off. A long press still gets its answer.
+      aria-disabled={disabled}
+      onPress={disabled ? undefined : onPress}
+      style={[styles.pressable, disabled && styles.disabled]}
+    >
       <Row title={title} detail={detail} leading={leading} trailing={trailing}>
         {children}
       </Row>
@@ -94,4 +102,6 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 2 },
   pressable: { flexGrow: 1, flexShrink: 1 },
+  // Dim enough to look off, and strong enough for a saved list to be read offline.
+  disabled: { opacity: OPACITY.pressed },
 });

@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { createContext, type PropsWithChildren, type ReactNode, useState } from 'react';
+import { createContext, memo, type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,11 +21,10 @@ export function Screen({ title, headerActions, footer, children }: ScreenProps):
   const { bottom, left, right } = useSafeAreaInsets();
   const backgroundColor = useColors().ground;
   const [footerHeight, setFooterHeight] = useState(0);
-  const headerRight = (): ReactNode => <View style={styles.headerActions}>{headerActions}</View>;
 
   return (
     <View style={[layout.fill, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
-      <Stack.Screen options={{ title, headerRight: headerActions ? headerRight : undefined }} />
+      <Header title={title} actions={headerActions} />
       <View style={[layout.fill, COLUMN]}>
         <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
       </View>
@@ -42,6 +41,18 @@ export function Screen({ title, headerActions, footer, children }: ScreenProps):
     </View>
   );
 }
+
+/** New options redraw the whole navigator, so they are set only when they change. */
+const Header = memo(function Header({
+  title,
+  actions,
+}: {
+  title: string;
+  actions: ReactNode;
+}): ReactNode {
+  const headerRight = (): ReactNode => <View style={styles.headerActions}>{actions}</View>;
+  return <Stack.Screen options={{ title, headerRight: actions ? headerRight : undefined }} />;
+});
 
 const styles = StyleSheet.create({
   headerActions: { flexDirection: 'row' },

@@ -1,5 +1,5 @@
 import { looksLikePlayer } from '../../src/player/http/probe';
-import { nullIfFails } from '../../src/state/async';
+import { nullOnPlayerError } from '../../src/state/async';
 import { anyReplyTo } from './support/any-reply';
 import { clientAnswered, fileToSend, LOGIN, transportAnswering } from './support/canned-client';
 import { forAny } from './support/check';
@@ -33,7 +33,7 @@ const CALLS = {
 
 /** What a call throws, unless that is a `PlayerError`. */
 function crashOf(call) {
-  return nullIfFails(call).then(
+  return nullOnPlayerError(call).then(
     () => null,
     (error) => error,
   );

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { assetNamed } from '../../src/model/asset';
 import { afterStatus, NO_TAKEOVER } from '../../src/model/takeover';
-import { nullIfFails } from '../../src/state/async';
+import { nullOnPlayerError } from '../../src/state/async';
 import { loadAssets, replaceAssets, saveAssetDetails } from '../../src/storage/assets';
 import { prepareDatabase } from '../../src/storage/migrations';
 import { loadPlayers, savePlayer } from '../../src/storage/players';
@@ -25,7 +25,7 @@ beforeEach(async () => {
 /** Runs `assert` on whatever the client makes of a reply. Replies that it refuses do not count. */
 function forAnyResultOf(call, args, assert) {
   return forAny(almostRightReplyTo(call), async (reply) => {
-    const result = await nullIfFails(clientAnswered(reply)[call](...args));
+    const result = await nullOnPlayerError(clientAnswered(reply)[call](...args));
     fc.pre(result !== null);
     assert(result);
   });

@@ -12,7 +12,7 @@ function playing(currentPlaylist, scheduledPlaylists = ['TV_OFF', 'Daily']) {
 }
 
 function ours(name, changes = {}) {
-  return { playlist: { name, isConfirmed: true, replaces: null, ...changes } };
+  return { playlist: { name, isConfirmed: true, others: [], ...changes } };
 }
 
 describe('the mode', () => {
@@ -33,17 +33,18 @@ describe('the mode', () => {
 });
 
 describe('the way back', () => {
-  const RESTART = { step: 'restart-schedule', playlist: 'Daily' };
+  const RESTART = { step: 'restart-schedule' };
 
   test.each([
     ['the schedule', playing('Daily'), {}, { step: 'nothing' }],
     ['our playlist', playing('Lunch'), ours('Lunch'), { step: 'stop', playlist: 'Lunch' }],
     [
       'a play that was never answered',
-      playing('Daily'),
-      ours('Daily', { isConfirmed: false }),
+      playing('Lunch'),
+      ours('Lunch', { isConfirmed: false }),
       RESTART,
     ],
+    ['our play of the scheduled playlist', playing('Daily'), ours('Daily'), RESTART],
     ['our playlist, which is no longer on', playing(null), ours('Lunch'), RESTART],
     ['someone else’s playlist', playing('Lunch'), {}, RESTART],
     [
@@ -70,7 +71,7 @@ describe('the way back', () => {
 });
 
 describe('our playlist, after a status', () => {
-  const takeover = { ...NO_TAKEOVER, ...ours('Lunch', { replaces: 'Brunch' }), commandAt: NOW };
+  const takeover = { ...NO_TAKEOVER, ...ours('Lunch', { others: ['Brunch'] }), commandAt: NOW };
 
   test.each([
     ['from before the command', 'Daily', NOW - 7_000, 'Lunch'],

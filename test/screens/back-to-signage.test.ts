@@ -75,6 +75,62 @@ describe('on a player with a schedule', () => {
     expect(tv.showing()).toBe('schedule');
   });
 
+  test('pressing again after a lost reply makes one stop in all', async () => {
+    const { faults, requests, sent } = await openHomeAfterPlayingPlaylist('Lunch');
+    faults.once('lose-reply', PLAYLIST_COMMAND);
+    requests.length = 0;
+
+    await tap('Back to Signage');
+    await wait(15_000);
+    await tap('Back to Signage');
+
+    expect(sent(PLAYLIST_COMMAND)).toHaveLength(1);
+  });
+
+  test('the TV is not left black when the schedule was restored elsewhere unnoticed', async () => {
+    const { tv } = await openHomeAfterPlayingPlaylist('Everyday');
+    tv.stopPlaylist();
+    await wait(RETURN_MS);
+
+    await tap('Back to Signage');
+    await wait(RETURN_MS);
+
+    expect(tv.showing()).toBe('schedule');
+  });
+
+  test('a scheduled playlist that is gone does not block the way back', async () => {
+    const { tv } = await openHome({
+      arrange(standIn) {
+        standIn.tv.deploy(['Gone', 'Everyday']);
+        standIn.tv.playPlaylist('Lunch');
+      },
+    });
+
+    await tap('Back to Signage');
+    await wait(RETURN_MS);
+
+    expect(tv.showing()).toBe('schedule');
+  });
+
+  test('Home says so when the TV goes black under our playlist', async () => {
+    const { tv } = await openHomeAfterPlayingPlaylist('Lunch');
+
+    tv.stopPlaylist();
+    tv.stopPlaylist();
+    await wait(RETURN_MS);
+
+    expect(screen.getByText('Nothing is playing')).toBeVisible();
+  });
+
+  test('restarting a schedule that is running asks first', async () => {
+    const { phone } = await openHome();
+
+    await tap('More');
+    await choose('Restart the schedule');
+
+    expect(phone.question.message).toContain('The TV goes black');
+  });
+
   test('a stop that never arrived can be made good 45 s later', async () => {
     const { tv, faults } = await openHomeAfterPlayingPlaylist('Lunch');
     faults.once('lose-request', PLAYLIST_COMMAND);
@@ -198,12 +254,20 @@ describe('on a player with no schedule', () => {
   });
 
   test('our playlist stays on when the one from before is gone', async () => {
-    const { tv, disk } = await openAfterLunch();
+    const { disk } = await openAfterLunch();
     disk.deletePlaylist('Everyday');
 
     await tap('Back to Signage');
 
     expect(button('Now Playing')).toHaveAccessibilityValue({ text: 'Signage · Lunch' });
+  });
+
+  test('our playlist stays on when the one from before has lost its files', async () => {
+    const { tv, disk } = await openAfterLunch();
+    disk.deleteFile('welcome.jpg');
+
+    await tap('Back to Signage');
+
     expect(tv.showing()).toBe('playlist Lunch');
   });
 

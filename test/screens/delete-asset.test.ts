@@ -52,6 +52,15 @@ test('Delete removes the row', async () => {
   expect(screen.queryByRole('button', { name: 'sale.png' })).toBeNull();
 });
 
+test('a file that is gone already loses its row', async () => {
+  await askToDelete('sale.png');
+  scene.disk.deleteFile('sale.png');
+
+  await answer('Delete');
+
+  expect(screen.queryByRole('button', { name: 'sale.png' })).toBeNull();
+});
+
 test('a refused delete keeps the row', async () => {
   scene.faults.once('refuse', 'DELETE');
   await askToDelete('sale.png');

@@ -64,6 +64,16 @@ test('leaving stops the search after the addresses under way', async () => {
   expect(silent.requests).toHaveLength(51);
 });
 
+test('Search again finds a player that has started since', async () => {
+  const player = await startDevice('lose-request');
+  await search(player);
+  player.faults.clear();
+
+  await tap('Search again');
+
+  expect(button(`127.0.0.1:${player.port}`)).toBeVisible();
+});
+
 test('a phone that is off Wi-Fi is told so', async () => {
   await search();
 

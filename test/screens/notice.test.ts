@@ -58,14 +58,14 @@ test('a notice in another script gets a name that the player can store', async (
   expect(scene.tv.showing()).toBe('file notice.jpg');
 });
 
-test.each([' ', 'x'.repeat(281)])(
-  'an empty or endless notice cannot be posted (%#)',
-  async (text) => {
-    await fill('Notice', text);
+test.each([
+  ['is blank', ' '],
+  ['has 281 characters', 'x'.repeat(281)],
+])('a notice that %s cannot be posted', async (_fault, text) => {
+  await fill('Notice', text);
 
-    expect(button('Show on TV')).toBeDisabled();
-  },
-);
+  expect(button('Show on TV')).toBeDisabled();
+});
 
 test('the text is kept when the picture cannot be drawn', async () => {
   scene.phone.pictures.capture.mockRejectedValueOnce(new Error('No memory'));

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { wait } from '../support/app';
-import { openAssets, openPlaylists } from '../support/scenes';
+import { openAssets, openHome, openPlaylists } from '../support/scenes';
 import { button, doubleTap, goBack, screenTitle, tap } from '../support/user';
 
 const PLAY = 'POST /api/play/files/play';
@@ -145,6 +145,30 @@ describe('a video', () => {
     expect(tv.volume).toBe(volume);
   });
 
+  test('each of several quick taps moves the volume', async () => {
+    const { tv } = await play('promo.mp4');
+
+    await doubleTap('Volume up');
+
+    expect(tv.volume).toBe(70);
+  });
+
+  test('the volume shows although Home’s request for it was lost', async () => {
+    await play('promo.mp4', {
+      arrange: ({ faults }) => faults.once('lose-request', 'GET /api/settings'),
+    });
+
+    expect(screen.getByText('Volume 50%')).toBeVisible();
+  });
+
+  test('a scheduled video cannot be left paused', async () => {
+    await openHome({ arrange: ({ disk }) => disk.addPlaylist('Everyday', [['promo.mp4', 30]]) });
+
+    await tap('Now Playing');
+
+    expect(screen.queryByRole('button', { name: 'Pause' })).toBeNull();
+  });
+
   test('a failed volume change leaves the figure as it was', async () => {
     const { faults } = await play('promo.mp4');
     faults.once('refuse', 'POST /api/settings');
@@ -180,12 +204,12 @@ describe('a playlist', () => {
     expect(screen.getByText('Item 2 of 2')).toBeVisible();
   });
 
-  test('Previous undoes Next', async () => {
-    await tap('Next');
+  test('Previous goes from the first item to the last', async () => {
+    scene.disk.playlist('Lunch').rows.push({ filename: 'sale.png', duration: 10 });
 
     await tap('Previous');
 
-    expect(scene.tv.fileOnScreen()).toBe('menu.jpg');
+    expect(scene.tv.fileOnScreen()).toBe('sale.png');
   });
 
   test('a paused video in it offers Resume', async () => {

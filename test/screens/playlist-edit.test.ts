@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openPlaylists } from '../support/scenes';
-import { answer, fill, goBack, screenTitle, tap } from '../support/user';
+import { answer, button, fill, goBack, screenTitle, tap } from '../support/user';
 
 const ZONED_ROW = {
   filename: 'menu.jpg',
@@ -56,13 +56,21 @@ test('an untouched playlist is left without a question', async () => {
   expect(screenTitle()).toBe('Lunch');
 });
 
-test('a playlist of 500 rows takes no more', async () => {
-  await openEditor({ ...MADE_ELSEWHERE, rows: Array(500).fill(ZONED_ROW) });
-  await tap('Add assets');
+describe('a 501st row', () => {
+  beforeEach(async () => {
+    await openEditor({ ...MADE_ELSEWHERE, rows: Array(500).fill(ZONED_ROW) });
+    await tap('Add assets');
 
-  await tap('sale.png', 'checkbox');
+    await tap('sale.png', 'checkbox');
+  });
 
-  expect(screen.getByText('A playlist holds at most 500 items.')).toBeVisible();
+  test('is met with the limit', () => {
+    expect(screen.getByText('A playlist holds at most 500 items.')).toBeVisible();
+  });
+
+  test('cannot be added', () => {
+    expect(button('Add 1 asset')).toBeDisabled();
+  });
 });
 
 describe('when the playlist changed on the player meanwhile', () => {
@@ -86,6 +94,17 @@ describe('when the playlist changed on the player meanwhile', () => {
 
     expect(disk.playlist('Lunch').rows[0]).toMatchObject({ filename: 'menu.jpg', duration: 20 });
   });
+});
+
+test('creating it again spares one that was made while the question was up', async () => {
+  const { disk } = await openEditor();
+  disk.deletePlaylist('Lunch');
+  await tap('Save');
+
+  disk.addPlaylist('Lunch', [['welcome.jpg', 5]]);
+  await answer('Create');
+
+  expect(disk.playlist('Lunch').rows).toMatchObject([{ filename: 'welcome.jpg' }]);
 });
 
 test('a playlist that was deleted meanwhile can be created again', async () => {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { kill, launch, settle } from '../support/app';
+import { kill, launch, settle, wait } from '../support/app';
 import { openPlayers, openUpload } from '../support/scenes';
 import { button, screenTitle, tap } from '../support/user';
 
@@ -24,6 +24,18 @@ describe('when the database cannot be opened', () => {
 
     expect(button('Shop')).toBeVisible();
   });
+});
+
+test('a phone too full to save still shows a player going offline', async () => {
+  const { phone, faults } = await openPlayers();
+  jest.spyOn(phone.database, 'executeSync').mockImplementation(() => {
+    throw new Error('database or disk is full');
+  });
+
+  faults.always('silent');
+  await wait(15_000);
+
+  expect(button('Shop')).toHaveTextContent(/Offline/);
 });
 
 describe('when a screen crashes', () => {

@@ -87,6 +87,21 @@ describe('when two players trade addresses while the app is in the background', 
   });
 });
 
+test('a status from before the app was suspended does not vouch for the address', async () => {
+  const { faults, player, tv } = await openAssets();
+  faults.once(...SLOW_STATUS);
+  await wait(5_000);
+  await setAppState('background');
+  jest.setSystemTime(Date.now() + 600_000);
+  player.serial = 'another';
+  await setAppState('active');
+
+  await tap('menu.jpg');
+  await wait(2_000);
+
+  expect(tv.showing()).toBe('schedule');
+});
+
 describe('a tap just after the app starts', () => {
   async function tapBeforeFirstStatus(options) {
     const scene = await openAssets(options);
@@ -123,7 +138,7 @@ describe('finding an offline player again', () => {
   async function searchAfterMove(options) {
     const { phone, player, faults } = await openHome(options);
     const [moved, stranger] = [await serve(player), await startPlayer()];
-    faults.always('lose-request');
+    faults.always('silent');
     phone.addressesToSearch = [addressOf(moved), addressOf(stranger)];
     await wait(15_000);
     await tap('Find it again');
@@ -137,6 +152,12 @@ describe('finding an offline player again', () => {
     await goBack();
 
     expect(button('Shop')).toHaveTextContent(`127.0.0.1:${moved.port}`, { exact: false });
+  });
+
+  test('is online at once, with a request to the old address still open', async () => {
+    await searchAfterMove();
+
+    expect(screen.getByText('Online')).toBeVisible();
   });
 
   test('signs in only at the address that was picked', async () => {

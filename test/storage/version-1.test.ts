@@ -61,7 +61,7 @@ describe('a database saved at version 1', () => {
           videoSec: 30.5,
           showForSec: null,
         },
-        playlist: { name: 'Lunch', isConfirmed: false, replaces: 'Breakfast' },
+        playlist: { name: 'Lunch', isConfirmed: false, others: ['Breakfast'] },
         playlistBefore: 'Everyday',
         commandAt: 1799314200000,
         playlistStopAt: null,

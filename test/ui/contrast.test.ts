@@ -1,4 +1,5 @@
-import { NOTICE_STYLES, PALETTES } from '../../src/ui/theme';
+import { NOTICE_STYLES } from '../../src/screens/notice/notice-styles';
+import { PALETTES } from '../../src/ui/theme';
 
 const AA_TEXT = 4.5;
 const AA_GRAPHICS = 3;

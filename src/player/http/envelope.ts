@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { PlayerError } from '../player-error';
+import { PlayerError, type PlayerErrorKind } from '../player-error';
 import { type Reply } from '../transport';
 import { optionalFlag, optionalText, parseJson } from './fields';
 
@@ -19,7 +19,11 @@ export function checkHttpStatus({ status, body }: Reply): void {
 }
 
 /** Takes the data out of a reply. A player reports a failure as HTTP 200 with `success: false`. */
-export function readReply<Data>(reply: Reply, schema: z.ZodType<Data>): Data {
+export function readReply<Data>(
+  reply: Reply,
+  schema: z.ZodType<Data>,
+  whenForeign: PlayerErrorKind = 'unreadable',
+): Data {
   checkHttpStatus(reply);
   const body = reply.body.trim();
   const json = parseJson(body);
@@ -31,7 +35,7 @@ export function readReply<Data>(reply: Reply, schema: z.ZodType<Data>): Data {
     stat_message: message = null,
     data,
   } = envelope.safeParse(json).data ?? {};
-  if (success === null && message === null) throw new PlayerError('not-a-player');
+  if (success === null && message === null) throw new PlayerError(whenForeign);
   if (success === false) throw refusalFor(message ?? '');
 
   try {

@@ -59,7 +59,8 @@ export function createHttpClient(transport: Transport, login: Login): PlayerClie
   return {
     async getStatus() {
       try {
-        return await get('/api/status', statusReply);
+        // Every player has this call, so only here does a foreign answer prove another device.
+        return readReply(await send('GET', '/api/status'), statusReply, 'not-a-player');
       } catch (error) {
         throw isPlayerError(error, 'unsupported') ? new PlayerError('not-a-player') : error;
       }

@@ -20,7 +20,7 @@ type Props = RemoteProps & { asset: Asset; isUsable: boolean };
 
 export const AssetRow = memo(function AssetRow({ remote, asset, isUsable }: Props): ReactNode {
   const { fileName } = asset;
-  const { dialogs } = useApp().services;
+  const app = useApp();
   const { run, busyWith } = useAction(remote.playerId);
   const openMenu = useMenu();
   // The list reuses rows, so the action is named after the asset that it was started for.
@@ -47,7 +47,7 @@ export const AssetRow = memo(function AssetRow({ remote, asset, isUsable }: Prop
       {
         label: 'Delete',
         isDestructive: true,
-        onPress: () => run(fileName, () => deleteAsset(remote, dialogs, fileName)),
+        onPress: () => run(fileName, () => deleteAsset(app, remote.playerId, fileName)),
       },
     ]);
   }

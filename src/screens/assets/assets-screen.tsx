@@ -3,18 +3,20 @@ import { type ReactNode } from 'react';
 import { useSnapshot } from 'valtio';
 
 import { formatBytes, formatCount, formatFacts } from '../../model/format';
+import { useApp } from '../../state/app';
 import { Button, ButtonRow } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { List } from '../../ui/list';
 import { AssetFilter, NoMatches, useAssetFilter } from '../shared/asset-filter';
 import { ConnectionBanner } from '../shared/connection-banner';
-import { forPlayer, type RemoteProps, useIsUsable } from '../shared/for-player';
+import { forPlayer, type RemoteProps } from '../shared/for-player';
 import { ListPlaceholder } from '../shared/list-placeholder';
 import { ListSummary } from '../shared/list-summary';
 import { OpenUploads } from '../shared/open-uploads';
 import { PlayerScreen } from '../shared/player-screen';
 import { routes } from '../shared/routes';
 import { useRefreshAction } from '../shared/use-action';
+import { useIsUsable } from '../shared/use-is-usable';
 import { useRefreshOnOpen } from '../shared/use-refresh-on-open';
 import { AssetRow } from './asset-row';
 
@@ -83,6 +85,7 @@ export const AssetsScreen = forPlayer(function Assets({ remote }: RemoteProps): 
 function Summary({ remote, count }: RemoteProps & { count: number }): ReactNode {
   const freeBytes = useSnapshot(remote.connection.state).status?.freeBytes ?? null;
   const summary = formatFacts(
+    useApp().players.get(remote.playerId).name,
     formatCount(count, 'asset'),
     freeBytes !== null && `${formatBytes(freeBytes)} free`,
   );

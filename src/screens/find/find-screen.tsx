@@ -16,6 +16,7 @@ import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
 import { routes } from '../shared/routes';
 import { useAction } from '../shared/use-action';
+import { useGoHome } from '../shared/use-go-home';
 import { useSearch } from './use-search';
 
 const WHEN_EMPTY = {
@@ -47,6 +48,7 @@ function Search({ onSearchAgain }: { onSearchAgain(): void }): ReactNode {
   const { playerId } = useLocalSearchParams<{ playerId?: string }>();
   const { found, phase } = useSearch();
   const { run, busyWith } = useAction();
+  const goHome = useGoHome();
   const saved = app.players.state.all;
   const lost = saved.find((player) => player.id === playerId);
 
@@ -55,7 +57,7 @@ function Search({ onSearchAgain }: { onSearchAgain(): void }): ReactNode {
     void run(
       formatAddress(address),
       () => moveIfSamePlayer(app, lost.id, address),
-      (hasMoved) => hasMoved && router.dismissTo(routes.home(lost.id)),
+      (hasMoved) => hasMoved && goHome(lost.id),
     );
   }
 

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
-import { AppState, Platform } from 'react-native';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { type LikelyCause, likelyCause } from '../../model/connection-help';
 import { useApp } from '../../state/app';
@@ -13,7 +13,8 @@ import { Screen } from '../../ui/screen';
 import { Scroll } from '../../ui/scroll';
 import { Steps } from '../../ui/steps';
 import { Text } from '../../ui/text';
-import { findAgainAction } from '../shared/use-action';
+import { useOnReturn } from '../../ui/use-on-return';
+import { findAgainAction } from '../shared/remedies';
 
 const CAUSES: Record<LikelyCause, { title: string; message: string }> = {
   'off-wifi': {
@@ -85,7 +86,7 @@ function Diagnosis({
     hasLocalNetworkSwitch: Platform.OS === 'ios',
     reachesAnotherPlayer: players.state.all.some(
       ({ id, host }) =>
-        host !== playerHost && remotes.tv(id).connection.health.reachability === 'online',
+        host !== playerHost && remotes.basic(id).connection.health.reachability === 'online',
     ),
   });
   return (
@@ -112,12 +113,10 @@ function Diagnosis({
 function usePhoneHost(): string | null | undefined {
   const { network } = useApp().services;
   const [phoneHost, setPhoneHost] = useState<string | null>();
-  useEffect(() => {
-    const lookUp = (): void =>
-      void network.wifiAddress().then(setPhoneHost, () => setPhoneHost(null));
-    lookUp();
-    const listener = AppState.addEventListener('change', lookUp);
-    return () => listener.remove();
+  const lookUp = useCallback(() => {
+    network.wifiAddress().then(setPhoneHost, () => setPhoneHost(null));
   }, [network]);
+  useEffect(lookUp, [lookUp]);
+  useOnReturn(lookUp);
   return phoneHost;
 }

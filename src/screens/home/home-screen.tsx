@@ -4,6 +4,7 @@ import { useSnapshot } from 'valtio';
 
 import { formatAddress } from '../../model/address';
 import { formatFacts } from '../../model/format';
+import { spokenSummaryOf } from '../../model/on-tv';
 import { useApp } from '../../state/app';
 import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
@@ -15,17 +16,20 @@ import { Touchable } from '../../ui/touchable';
 import { useMenu } from '../../ui/use-menu';
 import { ConnectionBanner } from '../shared/connection-banner';
 import { ConnectionStatus, statusOf } from '../shared/connection-status';
-import { forPlayer, type RemoteProps, useIsUsable } from '../shared/for-player';
-import { OnTvCard, spokenSummaryOf } from '../shared/on-tv-card';
+import { forPlayer, type RemoteProps } from '../shared/for-player';
+import { OnTvCard } from '../shared/on-tv-card';
 import { OpenUploads } from '../shared/open-uploads';
+import { editPlayerAction } from '../shared/remedies';
 import { routes } from '../shared/routes';
-import { editPlayerAction, useAction, useRefreshAction } from '../shared/use-action';
+import { useAction, useRefreshAction } from '../shared/use-action';
+import { useIsUsable } from '../shared/use-is-usable';
 import { useRefreshOnOpen } from '../shared/use-refresh-on-open';
 import { Tiles } from './tiles';
 
 export const HomeScreen = forPlayer(function Home({ remote }: RemoteProps): ReactNode {
   const { playerId, connection, playback, assets, playlists, settings } = remote;
-  const player = useSnapshot(useApp().players.state).all.find((each) => each.id === playerId);
+  const { services, players } = useApp();
+  const player = useSnapshot(players.state).all.find((each) => each.id === playerId);
   const health = useSnapshot(connection.health);
   const { onTv } = useSnapshot(playback.state);
   const version = useSnapshot(settings.state).current?.version;
@@ -49,10 +53,18 @@ export const HomeScreen = forPlayer(function Home({ remote }: RemoteProps): Reac
   useAnnouncement(spokenSummaryOf(onTv));
   if (!player) return null;
 
-  const restart = {
-    label: 'Restart the schedule',
-    onPress: () => run('restart', playback.restartSchedule),
-  };
+  async function restartSchedule(): Promise<void> {
+    const mayRestart =
+      onTv.activity === 'no-playlist' ||
+      (await services.dialogs.confirm({
+        title: 'Restart the schedule?',
+        message: 'The TV goes black for about half a minute before the schedule comes back.',
+        confirmLabel: 'Restart',
+      }));
+    if (mayRestart) await playback.restartSchedule();
+  }
+
+  const restart = { label: 'Restart the schedule', onPress: () => run('restart', restartSchedule) };
   const choosePlaylist = {
     label: 'Choose a playlist',
     onPress: () => router.navigate(routes.page(playerId, 'playlists')),
@@ -64,7 +76,11 @@ export const HomeScreen = forPlayer(function Home({ remote }: RemoteProps): Reac
         showToast('success', 'Any single file is now stopped'),
       ),
   };
-  const menu = [editPlayerAction(playerId), stopFile, onTv.hasSchedule && restart];
+  const menu = [
+    editPlayerAction(playerId),
+    isUsable && stopFile,
+    isUsable && onTv.hasSchedule && restart,
+  ];
 
   return (
     <Screen

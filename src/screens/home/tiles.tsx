@@ -7,9 +7,10 @@ import { formatCount } from '../../model/format';
 import { type IconName } from '../../ui/icon';
 import { IconTile } from '../../ui/icon-tile';
 import { PressableRow } from '../../ui/row';
-import { OPACITY, RADIUS, SPACE, useColors } from '../../ui/theme';
-import { type RemoteProps, useIsUsable } from '../shared/for-player';
+import { RADIUS, SPACE, useColors } from '../../ui/theme';
+import { type RemoteProps } from '../shared/for-player';
 import { routes } from '../shared/routes';
+import { useIsUsable } from '../shared/use-is-usable';
 
 /** The width that two tiles need at normal text size. */
 const TWO_COLUMN_WIDTH = 320;
@@ -75,13 +76,7 @@ function Tile({ title, detail, icon, href, isDisabled }: TileProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const flexBasis = width >= TWO_COLUMN_WIDTH * fontScale ? '40%' : '100%';
   return (
-    <View
-      style={[
-        styles.tile,
-        { flexBasis, backgroundColor: useColors().surface },
-        isDisabled && styles.disabled,
-      ]}
-    >
+    <View style={[styles.tile, { flexBasis, backgroundColor: useColors().surface }]}>
       <PressableRow
         title={title}
         detail={detail}
@@ -96,5 +91,4 @@ function Tile({ title, detail, icon, href, isDisabled }: TileProps): ReactNode {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   tile: { flexGrow: 1, borderRadius: RADIUS.md, paddingVertical: SPACE.xs },
-  disabled: { opacity: OPACITY.disabled },
 });

@@ -3,9 +3,9 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { NOTICE_SIZE_PX, type Orientation } from '../../model/notice';
 import { layout } from '../../ui/layout';
-import { NOTICE_STYLES, type NoticeStyleName } from '../../ui/theme';
 import { TvFrame } from '../../ui/tv-frame';
 import { FittedText } from './fitted-text';
+import { NOTICE_STYLES, type NoticeStyleName } from './notice-styles';
 
 // In pixels of the finished picture. The margin keeps the text clear of a TV's overscan.
 const TEXT_MARGIN_PX = 130;

@@ -9,15 +9,16 @@ import { Button } from '../../ui/button';
 import { type Choice, Choices } from '../../ui/choices';
 import { FormField } from '../../ui/form-field';
 import { Scroll } from '../../ui/scroll';
-import { type NoticeStyleName } from '../../ui/theme';
 import { ConnectionBanner } from '../shared/connection-banner';
-import { forPlayer, type RemoteProps, useIsUsable } from '../shared/for-player';
+import { forPlayer, type RemoteProps } from '../shared/for-player';
 import { PlayerScreen } from '../shared/player-screen';
 import { Sending } from '../shared/sending';
 import { ShowForChoices } from '../shared/show-for-choices';
 import { useAction } from '../shared/use-action';
+import { useIsUsable } from '../shared/use-is-usable';
 import { useLeaveGuard } from '../shared/use-leave-guard';
 import { NoticePicture } from './notice-picture';
+import { type NoticeStyleName } from './notice-styles';
 
 const EXAMPLE = 'Back in 10 minutes';
 const STYLE_NAMES: NoticeStyleName[] = ['Chalk', 'Sunny', 'Alert', 'Paper'];

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 import { useSnapshot } from 'valtio';
 
@@ -7,10 +6,11 @@ import { Screen } from '../../ui/screen';
 import { Scroll } from '../../ui/scroll';
 import { Text } from '../../ui/text';
 import { ConnectionBanner } from '../shared/connection-banner';
-import { forPlayer, type RemoteProps, useIsUsable } from '../shared/for-player';
+import { forPlayer, type RemoteProps } from '../shared/for-player';
 import { OnTvCard } from '../shared/on-tv-card';
-import { routes } from '../shared/routes';
 import { useAction } from '../shared/use-action';
+import { useGoHome } from '../shared/use-go-home';
+import { useIsUsable } from '../shared/use-is-usable';
 import { FileClock } from './file-clock';
 import { PlaylistPlace } from './playlist-place';
 import { TransportControls } from './transport-controls';
@@ -18,14 +18,15 @@ import { VolumeControl } from './volume-control';
 
 export const NowPlayingScreen = forPlayer(function NowPlaying({ remote }: RemoteProps): ReactNode {
   const { playerId, playback, connection } = remote;
-  const { onTv, takeover } = useSnapshot(playback.state);
+  const { onTv, takeover, pausedItem } = useSnapshot(playback.state);
   const hasStatus = useSnapshot(connection.state).status !== null;
   const { run, busyWith } = useAction(playerId);
   const isManual = onTv.mode === 'manual';
   const isDisabled = !useIsUsable(remote) || !isManual || busyWith !== null;
   const canKeep =
     hasStatus && !onTv.hasSchedule && takeover.playlist !== null && takeover.file === null;
-  const goHome = (): void => router.dismissTo(routes.home(playerId));
+  const goHome = useGoHome();
+  const leave = (): void => goHome(playerId);
 
   return (
     <Screen
@@ -41,8 +42,8 @@ export const NowPlayingScreen = forPlayer(function NowPlaying({ remote }: Remote
             <Button
               label="Keep this playlist"
               kind="secondary"
-              isDisabled={isDisabled}
-              onPress={() => run('keep', playback.keepPlaylist, goHome)}
+              isDisabled={isDisabled || pausedItem !== null}
+              onPress={() => run('keep', playback.keepPlaylist, leave)}
             />
           )}
           <Button
@@ -50,7 +51,7 @@ export const NowPlayingScreen = forPlayer(function NowPlaying({ remote }: Remote
             icon="stop"
             isDisabled={isDisabled}
             isBusy={busyWith === 'stop'}
-            onPress={() => run('stop', playback.backToSignage, goHome)}
+            onPress={() => run('stop', playback.backToSignage, leave)}
           />
         </>
       }

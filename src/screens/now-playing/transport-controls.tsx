@@ -5,8 +5,9 @@ import { useSnapshot } from 'valtio';
 import { typeOf } from '../../model/asset';
 import { IconButton } from '../../ui/icon-button';
 import { SPACE } from '../../ui/theme';
-import { type RemoteProps, useIsUsable } from '../shared/for-player';
+import { type RemoteProps } from '../shared/for-player';
 import { useAction } from '../shared/use-action';
+import { useIsUsable } from '../shared/use-is-usable';
 
 /** Pause for a video, and Previous and Next for a playlist. */
 export function TransportControls({ remote }: RemoteProps): ReactNode {
@@ -15,9 +16,10 @@ export function TransportControls({ remote }: RemoteProps): ReactNode {
   const { run } = useAction(remote.playerId);
   const isDisabled = !useIsUsable(remote) || isBusy;
   const isPlaylist = onTv.playlist !== null;
-  const isVideo = onTv.activity === 'playing' && typeOf(onTv.file ?? '') === 'video';
+  // In Signage mode nothing would remind anyone of a paused TV.
+  const canPause = onTv.mode === 'manual' && typeOf(onTv.file ?? '') === 'video';
   const isPaused = takeover.file ? takeover.file.pausedAt !== null : pausedItem !== null;
-  if (!isPlaylist && !isVideo) return null;
+  if (!isPlaylist && !canPause) return null;
 
   return (
     <View style={styles.controls}>
@@ -30,7 +32,7 @@ export function TransportControls({ remote }: RemoteProps): ReactNode {
           onPress={() => run('previous', () => playback.skip('previous'))}
         />
       )}
-      {isVideo && (
+      {canPause && (
         <IconButton
           label={isPaused ? 'Resume' : 'Pause'}
           icon={isPaused ? 'play' : 'pause'}

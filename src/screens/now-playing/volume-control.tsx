@@ -1,20 +1,29 @@
-import { type ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 
 import { MAX_VOLUME } from '../../model/settings';
+import { nullOnPlayerError } from '../../state/async';
 import { Group } from '../../ui/group';
 import { IconButton } from '../../ui/icon-button';
 import { layout } from '../../ui/layout';
 import { Meter } from '../../ui/meter';
 import { SPACE } from '../../ui/theme';
-import { type RemoteProps, useIsUsable } from '../shared/for-player';
-import { useAction } from '../shared/use-action';
+import { type RemoteProps } from '../shared/for-player';
+import { useErrorToast } from '../shared/use-error-toast';
+import { useIsUsable } from '../shared/use-is-usable';
 
 export function VolumeControl({ remote }: RemoteProps): ReactNode {
-  const volume = useSnapshot(remote.settings.state).current?.volume ?? null;
-  const { run } = useAction(remote.playerId);
+  const { settings } = remote;
+  const { current } = useSnapshot(settings.state);
+  const volume = current?.volume ?? null;
+  const showError = useErrorToast(remote.playerId);
   const isUsable = useIsUsable(remote);
+
+  // Home reads the settings. This is for when that request was lost.
+  useEffect(() => {
+    if (isUsable && !settings.state.current) void nullOnPlayerError(settings.refresh());
+  }, [isUsable, settings]);
   if (volume === null) return null;
 
   return (
@@ -24,7 +33,7 @@ export function VolumeControl({ remote }: RemoteProps): ReactNode {
           label="Volume down"
           icon="volume-low"
           isDisabled={!isUsable || volume <= 0}
-          onPress={() => run('down', () => remote.settings.changeVolume('down'))}
+          onPress={() => settings.changeVolume('down').catch(showError)}
         />
         <View style={[layout.fill, styles.meter]}>
           <Meter label="Volume" text={`Volume ${volume}%`} progress={volume / MAX_VOLUME} />
@@ -33,7 +42,7 @@ export function VolumeControl({ remote }: RemoteProps): ReactNode {
           label="Volume up"
           icon="volume-high"
           isDisabled={!isUsable || volume >= MAX_VOLUME}
-          onPress={() => run('up', () => remote.settings.changeVolume('up'))}
+          onPress={() => settings.changeVolume('up').catch(showError)}
         />
       </View>
     </Group>

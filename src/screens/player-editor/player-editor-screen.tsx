@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -13,8 +13,9 @@ import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Scroll } from '../../ui/scroll';
 import { forPlayer, type RemoteProps } from '../shared/for-player';
-import { routes } from '../shared/routes';
-import { helpAction, useAction } from '../shared/use-action';
+import { helpAction } from '../shared/remedies';
+import { useAction } from '../shared/use-action';
+import { useGoHome } from '../shared/use-go-home';
 import { useLeaveGuard } from '../shared/use-leave-guard';
 import { PlayerFields } from './player-fields';
 
@@ -54,8 +55,8 @@ function PlayerEditor({
   const form = useForm<PlayerForm>({ mode: 'all', defaultValues: initial });
   const { isValid, isDirty } = form.formState;
   const [failure, setFailure] = useState<{ error: PlayerError; host: string } | null>(null);
-  const testing = useAction();
-  const saving = useAction();
+  const { run, busyWith } = useAction();
+  const goHome = useGoHome();
   const liftGuard = useLeaveGuard(isDirty);
   // A failure is about what was tested, and an edit needs its room above the keyboard.
   useEffect(
@@ -65,17 +66,17 @@ function PlayerEditor({
 
   function openHome(id: string): void {
     liftGuard();
-    router.dismissTo(routes.home(id));
+    goHome(id);
   }
 
   function save(details: PlayerDetails): Promise<void> {
     return playerId
-      ? saving.run(
+      ? run(
           'save',
           () => editPlayer(app, playerId, details),
           () => openHome(playerId),
         )
-      : saving.run(
+      : run(
           'save',
           () => app.players.add(details),
           (player) => openHome(player.id),
@@ -97,7 +98,7 @@ function PlayerEditor({
 
   function testAndSave(): void {
     const details = readPlayerForm(form.getValues());
-    void testing.run(
+    void run(
       'test',
       () => test(details),
       (hasPassed) => hasPassed && save(details),
@@ -125,14 +126,14 @@ function PlayerEditor({
           <Button
             label="Test & Save"
             isDisabled={!isValid}
-            isBusy={(testing.busyWith ?? saving.busyWith) !== null}
+            isBusy={busyWith !== null}
             onPress={testAndSave}
           />
         </>
       }
     >
       <Scroll>
-        <PlayerFields form={form} playerId={playerId} />
+        <PlayerFields isLocked={busyWith !== null} form={form} playerId={playerId} />
       </Scroll>
     </Screen>
   );

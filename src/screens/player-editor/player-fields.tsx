@@ -12,14 +12,14 @@ import {
 import { useApp } from '../../state/app';
 import { FormField } from '../../ui/form-field';
 
-type Props = { form: UseFormReturn<PlayerForm>; playerId: string | null };
+type Props = { form: UseFormReturn<PlayerForm>; playerId: string | null; isLocked: boolean };
 
-export function PlayerFields({ form, playerId }: Props): ReactNode {
+export function PlayerFields({ form, playerId, isLocked }: Props): ReactNode {
   const { players, remotes } = useApp();
   const { control, getValues, setValue, setFocus } = form;
   const others = players.state.all.filter((player) => player.id !== playerId);
   const hasStoredPassword =
-    playerId !== null && remotes.tv(playerId).connection.clientIfAny() !== null;
+    playerId !== null && remotes.basic(playerId).connection.clientIfAny() !== null;
   const hostBefore = useRef(getValues('host'));
 
   /** Shows the address as it will be saved, and moves a port that came with it to its own field. */
@@ -40,6 +40,7 @@ export function PlayerFields({ form, playerId }: Props): ReactNode {
   return (
     <>
       <FormField
+        readOnly={isLocked}
         control={control}
         name="name"
         label="Display name"
@@ -51,6 +52,7 @@ export function PlayerFields({ form, playerId }: Props): ReactNode {
         onSubmitEditing={() => setFocus('host')}
       />
       <FormField
+        readOnly={isLocked}
         control={control}
         name="host"
         label="IP address"
@@ -62,6 +64,7 @@ export function PlayerFields({ form, playerId }: Props): ReactNode {
         onBlur={tidyAddress}
       />
       <FormField
+        readOnly={isLocked}
         control={control}
         name="port"
         label="Port"
@@ -70,6 +73,7 @@ export function PlayerFields({ form, playerId }: Props): ReactNode {
         affects={['host']}
       />
       <FormField
+        readOnly={isLocked}
         control={control}
         name="username"
         label="Username"
@@ -79,6 +83,7 @@ export function PlayerFields({ form, playerId }: Props): ReactNode {
         onSubmitEditing={() => setFocus('password')}
       />
       <FormField
+        readOnly={isLocked}
         control={control}
         name="password"
         label="Password"

@@ -5,7 +5,7 @@ import { useSnapshot } from 'valtio';
 
 import { formatAddress } from '../../model/address';
 import { formatFacts, formatMoment } from '../../model/format';
-import { headlineOf } from '../../model/on-tv';
+import { headlineOf, spokenSummaryOf } from '../../model/on-tv';
 import { type Player } from '../../model/player';
 import { useApp } from '../../state/app';
 import { type HealthState, isUsable } from '../../state/connection/health';
@@ -19,7 +19,7 @@ import { SPACE } from '../../ui/theme';
 import { useMenu } from '../../ui/use-menu';
 import { WithMenu } from '../../ui/with-menu';
 import { ConnectionStatus, statusOf } from '../shared/connection-status';
-import { ModeBadge, spokenSummaryOf } from '../shared/on-tv-card';
+import { ModeBadge } from '../shared/on-tv-card';
 import { routes } from '../shared/routes';
 import { useAction } from '../shared/use-action';
 
@@ -38,7 +38,7 @@ export const PlayerRow = memo(function PlayerRow({
   port,
 }: Pick<Player, 'id' | 'name' | 'host' | 'port'>): ReactNode {
   const app = useApp();
-  const [{ connection, playback }] = useState(() => app.remotes.tv(id));
+  const [{ connection, playback }] = useState(() => app.remotes.basic(id));
   const health = useSnapshot(connection.health);
   const { onTv } = useSnapshot(playback.state);
   const openMenu = useMenu();

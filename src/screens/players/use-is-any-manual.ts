@@ -7,7 +7,7 @@ import { useApp } from '../../state/app';
 export function useIsAnyManual(players: readonly Player[]): boolean {
   const { remotes } = useApp();
   const states = useMemo(
-    () => players.map(({ id }) => remotes.tv(id).playback.state),
+    () => players.map(({ id }) => remotes.basic(id).playback.state),
     [players, remotes],
   );
   const subscribeToAll = useCallback(

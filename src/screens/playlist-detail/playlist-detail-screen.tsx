@@ -2,38 +2,30 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode } from 'react';
 import { useSnapshot } from 'valtio';
 
-import { formatDuration, formatPlaylistFacts } from '../../model/format';
 import { hasSomethingToShow } from '../../model/playlist';
 import { useApp } from '../../state/app';
 import { deletePlaylist } from '../../state/library/deletions';
-import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
-import { List } from '../../ui/list';
-import { Text } from '../../ui/text';
-import { ConnectionBanner } from '../shared/connection-banner';
-import { forPlayer, type RemoteProps, useIsUsable } from '../shared/for-player';
-import { ListPlaceholder } from '../shared/list-placeholder';
-import { ListSummary } from '../shared/list-summary';
+import { forPlayer, type RemoteProps } from '../shared/for-player';
 import { PlayerScreen } from '../shared/player-screen';
-import { PlaylistItemRow } from '../shared/playlist-item-row';
 import { routes } from '../shared/routes';
-import { useAction, useRefreshAction } from '../shared/use-action';
+import { useAction } from '../shared/use-action';
+import { useIsUsable } from '../shared/use-is-usable';
+import { useRefreshOnOpen } from '../shared/use-refresh-on-open';
+import { PlaylistItems } from './playlist-items';
 
 export const PlaylistDetailScreen = forPlayer(function PlaylistDetail({
   remote,
 }: RemoteProps): ReactNode {
   const { playerId, playlists, playback, assets } = remote;
   const { name } = useLocalSearchParams<{ name: string }>();
-  const { dialogs } = useApp().services;
+  const app = useApp();
   const playlist = useSnapshot(playlists.state).items.find((each) => each.name === name);
   const listed = useSnapshot(assets.state);
-  const { onTv } = useSnapshot(playback.state);
   const { run, busyWith } = useAction(playerId);
-  const refresh = useRefreshAction(playerId, () =>
-    Promise.all([playlists.refresh(), assets.refresh()]),
-  );
+  // The asset list decides which rows are missing.
+  useRefreshOnOpen(remote, assets);
   const isDisabled = !useIsUsable(remote) || !playlist || busyWith !== null;
   const items = playlist?.items ?? [];
   // With nothing to show, the playlist would leave the TV black.
@@ -52,7 +44,7 @@ export const PlaylistDetailScreen = forPlayer(function PlaylistDetail({
             onPress={() =>
               run(
                 'delete',
-                () => deletePlaylist(remote, dialogs, name),
+                () => deletePlaylist(app, playerId, name),
                 (isDeleted) => isDeleted && router.back(),
               )
             }
@@ -81,48 +73,7 @@ export const PlaylistDetailScreen = forPlayer(function PlaylistDetail({
         />
       }
     >
-      <List
-        items={items}
-        keyOf={(item) => String(item.order)}
-        renderRow={(item) => (
-          <PlaylistItemRow
-            remote={remote}
-            fileName={item.fileName}
-            trailing={<Text color="muted">{formatDuration(item.durationSec)}</Text>}
-          />
-        )}
-        onRefresh={refresh}
-        header={
-          <>
-            <ConnectionBanner remote={remote} />
-            {onTv.playlist === name && <Badge label="Playing" tone="good" />}
-            {playlist && (
-              <ListSummary
-                remote={remote}
-                list="playlists"
-                summary={formatPlaylistFacts(items.length, playlist.totalSec)}
-              />
-            )}
-          </>
-        }
-        empty={
-          <ListPlaceholder remote={remote} list="playlists">
-            {playlist ? (
-              <EmptyState
-                icon="albums-outline"
-                title="This playlist is empty"
-                message="Edit it to add assets."
-              />
-            ) : (
-              <EmptyState
-                icon="albums-outline"
-                title="This playlist is gone"
-                message="It is no longer on the player."
-              />
-            )}
-          </ListPlaceholder>
-        }
-      />
+      <PlaylistItems remote={remote} name={name} />
     </PlayerScreen>
   );
 });

@@ -5,17 +5,20 @@ import { useSnapshot } from 'valtio';
 import { type Asset } from '../../model/asset';
 import { formatAssetFacts, formatCount } from '../../model/format';
 import { MAX_PLAYLIST_ROWS } from '../../model/limits';
+import { useApp } from '../../state/app';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { FieldNote } from '../../ui/form-field';
 import { List } from '../../ui/list';
-import { CheckRow } from '../../ui/toggle-rows';
 import { Sheet } from '../../ui/sheet';
 import { SPACE } from '../../ui/theme';
+import { CheckRow } from '../../ui/toggle-rows';
 import { AssetFilter, NoMatches, useAssetFilter } from '../shared/asset-filter';
 import { Thumbnail } from '../shared/asset-picture';
 import { type RemoteProps } from '../shared/for-player';
 import { ListPlaceholder } from '../shared/list-placeholder';
+import { ListSummary } from '../shared/list-summary';
+import { askToDiscard } from '../shared/use-leave-guard';
 import { useRefreshOnOpen } from '../shared/use-refresh-on-open';
 
 type Props = RemoteProps & {
@@ -27,6 +30,7 @@ type Props = RemoteProps & {
 };
 
 export function AssetPicker({ remote, room, onAdd, onClose }: Props): ReactNode {
+  const { dialogs } = useApp().services;
   const { items } = useSnapshot(remote.assets.state);
   const [matches, filterProps] = useAssetFilter(items);
   const [picked, setPicked] = useState<string[]>([]);
@@ -41,8 +45,12 @@ export function AssetPicker({ remote, room, onAdd, onClose }: Props): ReactNode 
     onAdd(picked.flatMap((fileName) => items.find((asset) => asset.fileName === fileName) ?? []));
   }
 
+  async function close(): Promise<void> {
+    if (picked.length === 0 || (await askToDiscard(dialogs))) onClose();
+  }
+
   return (
-    <Sheet title="Add assets" onClose={onClose}>
+    <Sheet title="Add assets" onClose={close}>
       <List
         items={matches}
         keyOf={(asset) => asset.fileName}
@@ -55,7 +63,18 @@ export function AssetPicker({ remote, room, onAdd, onClose }: Props): ReactNode 
             onChange={(isOn) => setIsPicked(asset.fileName, isOn)}
           />
         )}
-        header={<AssetFilter {...filterProps} />}
+        header={
+          items.length > 0 && (
+            <>
+              <AssetFilter {...filterProps} />
+              <ListSummary
+                remote={remote}
+                list="assets"
+                summary={formatCount(items.length, 'asset')}
+              />
+            </>
+          )
+        }
         empty={
           <ListPlaceholder remote={remote} list="assets">
             {items.length > 0 ? (

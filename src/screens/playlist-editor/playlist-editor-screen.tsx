@@ -47,7 +47,7 @@ export const PlaylistEditorScreen = forPlayer(function PlaylistEditor({
   // The player has no call to rename a playlist.
   const isNameFixed = useSnapshot(draft.state).name !== null;
 
-  function nameProblem(typed: string): string | undefined {
+  function validateName(typed: string): string | undefined {
     if (isNameFixed) return undefined;
     return playlistNameProblem(
       typed,
@@ -70,7 +70,7 @@ export const PlaylistEditorScreen = forPlayer(function PlaylistEditor({
           control={control}
           draft={draft}
           initial={initial}
-          nameProblem={nameProblem}
+          validateName={validateName}
         />
       }
     >
@@ -91,7 +91,7 @@ export const PlaylistEditorScreen = forPlayer(function PlaylistEditor({
               label="Playlist name"
               autoCapitalize="sentences"
               readOnly={isNameFixed}
-              validate={nameProblem}
+              validate={validateName}
             />
             <Button
               label="Add assets"

@@ -13,12 +13,13 @@ import { layout } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Chevron, PressableRow } from '../../ui/row';
 import { ConnectionBanner } from '../shared/connection-banner';
-import { forPlayer, type RemoteProps, useIsUsable } from '../shared/for-player';
+import { forPlayer, type RemoteProps } from '../shared/for-player';
 import { ListPlaceholder } from '../shared/list-placeholder';
 import { ListSummary } from '../shared/list-summary';
 import { PlayerScreen } from '../shared/player-screen';
 import { routes } from '../shared/routes';
 import { useRefreshAction } from '../shared/use-action';
+import { useIsUsable } from '../shared/use-is-usable';
 import { useRefreshOnOpen } from '../shared/use-refresh-on-open';
 
 export const PlaylistsScreen = forPlayer(function Playlists({ remote }: RemoteProps): ReactNode {

@@ -6,7 +6,8 @@ import { useApp } from '../../state/app';
 import { acceptOtherPlayer } from '../../state/player-actions';
 import { Banner } from '../../ui/banner';
 import { type RemoteProps } from './for-player';
-import { editPlayerAction, findAgainAction, helpAction, useAction } from './use-action';
+import { editPlayerAction, findAgainAction, helpAction } from './remedies';
+import { useAction } from './use-action';
 
 /** Says why the player cannot be controlled, and leads to the fix. Draws nothing when it can be. */
 export function ConnectionBanner({ remote: { playerId, connection } }: RemoteProps): ReactNode {

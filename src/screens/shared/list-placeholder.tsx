@@ -4,8 +4,9 @@ import { useSnapshot } from 'valtio';
 import { type ListState } from '../../state/library/saved-list';
 import { Button } from '../../ui/button';
 import { EmptyState, Loading } from '../../ui/empty-state';
-import { type RemoteProps, useIsUsable } from './for-player';
+import { type RemoteProps } from './for-player';
 import { useAction } from './use-action';
+import { useIsUsable } from './use-is-usable';
 
 type Props = PropsWithChildren<RemoteProps & { list: 'assets' | 'playlists' }>;
 

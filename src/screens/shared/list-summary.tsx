@@ -4,7 +4,8 @@ import { useSnapshot } from 'valtio';
 import { formatFacts } from '../../model/format';
 import { FieldNote } from '../../ui/form-field';
 import { Text } from '../../ui/text';
-import { type RemoteProps, useIsUsable } from './for-player';
+import { type RemoteProps } from './for-player';
+import { useIsUsable } from './use-is-usable';
 
 type Props = RemoteProps & { list: 'assets' | 'playlists'; summary: string };
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { typeOf } from '../../model/asset';
 import { formatFacts, TYPE_LABELS } from '../../model/format';
-import { headlineOf, type OnTv } from '../../model/on-tv';
+import { headlineOf, MODE_LABELS, type OnTv } from '../../model/on-tv';
 import { type Mode } from '../../model/status';
 import { Badge } from '../../ui/badge';
 import { type IconName } from '../../ui/icon';
@@ -13,8 +13,6 @@ import { SPACE } from '../../ui/theme';
 import { TvFrame } from '../../ui/tv-frame';
 import { AssetPicture, TYPE_ICONS, useAsset } from './asset-picture';
 import { type RemoteProps } from './for-player';
-
-const MODE_LABELS: Record<Mode, string> = { signage: 'Signage', manual: 'Manual' };
 
 const ACTIVITY_ICONS: Record<OnTv['activity'], IconName> = {
   unknown: 'tv-outline',
@@ -29,10 +27,6 @@ function detailOf({ activity, playlist, file }: OnTv): string {
   if (activity === 'unknown') return 'Waiting for the player to answer.';
   const type = file && TYPE_LABELS[typeOf(file)];
   return playlist ? formatFacts('Playlist', file, type) : formatFacts(type);
-}
-
-export function spokenSummaryOf(onTv: OnTv): string {
-  return onTv.activity === 'unknown' ? '' : formatFacts(MODE_LABELS[onTv.mode], headlineOf(onTv));
 }
 
 export function ModeBadge({ mode }: { mode: Mode }): ReactNode {

@@ -4,9 +4,10 @@ import { type ReactNode } from 'react';
 import { messageOf } from '../../model/user-error';
 import { Button, ButtonRow } from '../../ui/button';
 import { showToast } from '../../ui/toast';
-import { type RemoteProps, useIsUsable } from './for-player';
+import { type RemoteProps } from './for-player';
 import { routes } from './routes';
 import { useAction } from './use-action';
+import { useIsUsable } from './use-is-usable';
 
 type Props<Saved> = RemoteProps & {
   /** Null while the form is not valid. It answers null when the user calls the save off. */

@@ -7,6 +7,7 @@ import { useApp } from '../../state/app';
 import { Button } from '../../ui/button';
 import { Scroll } from '../../ui/scroll';
 import { Text } from '../../ui/text';
+import { ConnectionBanner } from './connection-banner';
 import { type RemoteProps } from './for-player';
 import { UploadJobList } from './open-uploads';
 import { PlayerScreen } from './player-screen';
@@ -53,6 +54,7 @@ export function Sending({ remote, title, jobIds, onAbandoned, children }: Props)
       }
     >
       <Scroll>
+        <ConnectionBanner remote={remote} />
         {children}
         <UploadJobList jobs={jobs} namesPlayers={hasOtherPlayers} />
         {isSending && (

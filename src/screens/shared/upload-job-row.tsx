@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { type ReactNode } from 'react';
+import { router, useRoute } from 'expo-router';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatBytes, formatFacts } from '../../model/format';
@@ -12,8 +12,8 @@ import { percentOf, ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { TextButtons } from '../../ui/text-buttons';
 import { SPACE } from '../../ui/theme';
+import { editPlayerAction } from './remedies';
 import { routes } from './routes';
-import { editPlayerAction } from './use-action';
 
 const ICONS = {
   pending: { name: 'time-outline', color: 'muted' },
@@ -30,7 +30,7 @@ function progressNoteOf(job: UploadJob): string {
 }
 
 /** `playerName` is for a list that holds the jobs of several players. */
-export function UploadJobRow({
+export const UploadJobRow = memo(function UploadJobRow({
   job,
   playerName,
 }: {
@@ -38,6 +38,7 @@ export function UploadJobRow({
   playerName?: string;
 }): ReactNode {
   const { uploads } = useApp();
+  const isOnAssets = useRoute().name.endsWith('/assets');
   const fileName = job.sentAs ?? job.fileName;
   const subject = playerName ? `${fileName} to ${playerName}` : fileName;
   const discard = (): void => uploads.discard(job.id);
@@ -45,11 +46,14 @@ export function UploadJobRow({
     isUnderWay(job) && !isFinishing(job) && { label: 'Cancel', onPress: discard },
     job.state === 'failed' && { label: 'Retry', onPress: () => uploads.retry(job.id) },
     job.remedy === 'edit-player' && editPlayerAction(job.playerId),
-    job.remedy === 'free-space' && {
-      label: 'Free up space',
-      onPress: () => router.navigate(routes.page(job.playerId, 'assets')),
-    },
-    job.error !== null && { label: job.state === 'done' ? 'Dismiss' : 'Discard', onPress: discard },
+    job.remedy === 'free-space' &&
+      !isOnAssets && {
+        label: 'Free up space',
+        onPress: () => router.navigate(routes.page(job.playerId, 'assets')),
+      },
+    job.state === 'failed' && { label: 'Discard', onPress: discard },
+    job.state === 'done' &&
+      job.error !== null && { label: 'Dismiss', onPress: () => uploads.dismiss(job.id) },
   ];
 
   return (
@@ -70,7 +74,7 @@ export function UploadJobRow({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.md, padding: SPACE.md },

@@ -1,19 +1,14 @@
-import { router, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 
-import { messageOf } from '../../model/user-error';
-import { isPlayerError } from '../../player/player-error';
-import { type App, useApp } from '../../state/app';
-import { type Action } from '../../ui/text-buttons';
-import { showToast } from '../../ui/toast';
-import { routes } from './routes';
+import { useErrorToast } from './use-error-toast';
 
 type Runner = {
-  /** The name that the running action was given, or null. */
+  /** The name of the latest action that is still running, or null. */
   busyWith: string | null;
   /**
-   * Runs an action unless one is running already, and shows its failure as a toast. `onDone` is
-   * for navigation, so it is skipped when the user has left the screen meanwhile.
+   * Runs an action unless one of that name is running, and shows its failure as a toast. `onDone`
+   * is for navigation, so it is skipped when the user has left the screen meanwhile.
    */
   run<Result>(
     name: string,
@@ -22,54 +17,33 @@ type Runner = {
   ): Promise<void>;
 };
 
-export function editPlayerAction(playerId: string): Action {
-  return { label: 'Edit player', onPress: () => router.navigate(routes.page(playerId, 'edit')) };
-}
-
-export function findAgainAction(playerId: string): Action {
-  return { label: 'Find it again', onPress: () => router.navigate(routes.find(playerId)) };
-}
-
-export function helpAction(host: string, playerId?: string): Action {
-  return { label: 'Connection help', onPress: () => router.navigate(routes.help(host, playerId)) };
-}
-
-function remedyFor(error: unknown, { players }: App, playerId?: string): Action | undefined {
-  const player = players.state.all.find((each) => each.id === playerId);
-  if (!player) return undefined;
-  if (isPlayerError(error, 'wrong-credentials', 'password-missing'))
-    return editPlayerAction(player.id);
-  if (isPlayerError(error, 'unreachable')) return helpAction(player.host, player.id);
-  return undefined;
-}
-
 export function useAction(playerId?: string): Runner {
-  const app = useApp();
+  const showError = useErrorToast(playerId);
   const navigation = useNavigation();
   const [busyWith, setBusyWith] = useState<string | null>(null);
   // A second tap can arrive before the screen has been redrawn as busy.
-  const isRunning = useRef(false);
+  const running = useRef(new Set<string>());
 
   return {
     busyWith,
     async run(name, action, onDone) {
-      if (isRunning.current) return;
-      isRunning.current = true;
+      if (running.current.has(name)) return;
+      running.current.add(name);
       setBusyWith(name);
       try {
         const result = await action();
         if (navigation.isFocused()) onDone?.(result);
       } catch (error) {
-        showToast('error', messageOf(error), remedyFor(error, app, playerId));
+        showError(error);
       } finally {
-        isRunning.current = false;
-        setBusyWith(null);
+        running.current.delete(name);
+        setBusyWith([...running.current].at(-1) ?? null);
       }
     },
   };
 }
 
-/** For pull to refresh. It has a runner of its own, so that a slow refresh blocks no command. */
+/** For pull to refresh. It has a runner of its own, so that no button looks busy meanwhile. */
 export function useRefreshAction(
   playerId: string,
   refresh: () => Promise<unknown>,

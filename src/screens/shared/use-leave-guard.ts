@@ -2,7 +2,17 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
+import { type Dialogs } from '../../services';
 import { useApp } from '../../state/app';
+
+export function askToDiscard(dialogs: Dialogs): Promise<boolean> {
+  return dialogs.confirm({
+    title: 'Discard your changes?',
+    message: 'What you have typed or chosen here will be lost.',
+    confirmLabel: 'Discard',
+    isDestructive: true,
+  });
+}
 
 /** Asks before a changed form is left, by any way. Answers a function that lifts the guard. */
 export function useLeaveGuard(hasChanges: boolean): () => void {
@@ -10,18 +20,8 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
   const navigation = useNavigation();
   const isLifted = useRef(false);
 
-  async function mayLeave(): Promise<boolean> {
-    if (isLifted.current) return true;
-    return dialogs.confirm({
-      title: 'Discard your changes?',
-      message: 'What you entered on this screen will be lost.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-  }
-
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (await mayLeave()) navigation.dispatch(data.action);
+    if (isLifted.current || (await askToDiscard(dialogs))) navigation.dispatch(data.action);
   });
 
   return () => {

@@ -1,13 +1,19 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 
-import { nullIfFails } from '../../state/async';
-import { type Tv } from '../../state/remote';
-import { useIsUsable } from './for-player';
+import { nullOnPlayerError } from '../../state/async';
+import { type BasicRemote } from '../../state/remote';
+import { useOnReturn } from '../../ui/use-on-return';
+import { useIsUsable } from './use-is-usable';
 
-/** Refreshes a store when the screen opens, and again whenever the player comes back. */
-export function useRefreshOnOpen(tv: Tv, store: { refresh(): Promise<unknown> }): void {
-  const isUsable = useIsUsable(tv);
-  useEffect(() => {
-    if (isUsable) void nullIfFails(store.refresh());
+/** Refreshes a store when the screen opens, the player is back online, or the user is back in the app. */
+export function useRefreshOnOpen(
+  remote: BasicRemote,
+  store: { refresh(): Promise<unknown> },
+): void {
+  const isUsable = useIsUsable(remote);
+  const refresh = useCallback(() => {
+    if (isUsable) void nullOnPlayerError(store.refresh());
   }, [isUsable, store]);
+  useEffect(refresh, [refresh]);
+  useOnReturn(refresh);
 }

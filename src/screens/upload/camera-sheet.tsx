@@ -14,6 +14,7 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { askToDiscard } from '../shared/use-leave-guard';
 
 const FLASH_MODES = {
   off: { word: 'Off', icon: 'flash-off', next: 'auto' },
@@ -28,7 +29,7 @@ export function CameraSheet({
   onPhoto(uri: string): void;
   onClose(): void;
 }): ReactNode {
-  const { camera, files } = useApp().services;
+  const { camera, files, dialogs } = useApp().services;
   const shutter = useRef<Shutter>(null);
   const [facing, setFacing] = useState<ViewfinderProps['facing']>('back');
   const [flash, setFlash] = useState<ViewfinderProps['flash']>('off');
@@ -52,7 +53,8 @@ export function CameraSheet({
     setPhotoUri(null);
   }
 
-  function close(): void {
+  async function close(): Promise<void> {
+    if (photoUri && !(await askToDiscard(dialogs))) return;
     dropPhoto();
     onClose();
   }

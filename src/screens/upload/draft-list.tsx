@@ -3,9 +3,10 @@ import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 
+import { namesOf } from '../../model/asset';
 import { formatBytes, formatClock, formatFacts } from '../../model/format';
-import { finalNamesOf, type UploadDraft } from '../../model/upload';
-import { namesOf } from '../../state/library/assets';
+import { finalNamesOf, reservedNames, type UploadDraft } from '../../model/upload';
+import { useApp } from '../../state/app';
 import { FieldNote } from '../../ui/form-field';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
@@ -39,7 +40,9 @@ type Props = RemoteProps &
   Drafts & { onRename(uri: string, name: string): void; onRemove(uri: string): void };
 
 export function DraftList({ remote, drafts, onRename, onRemove }: Props): ReactNode {
-  const finalNames = finalNamesOf(drafts, namesOf(useSnapshot(remote.assets.state).items));
+  const listed = namesOf(useSnapshot(remote.assets.state).items);
+  const reserved = reservedNames(useSnapshot(useApp().uploads.state).all, remote.playerId);
+  const finalNames = finalNamesOf(drafts, [...listed, ...reserved]);
   const isSeveral = drafts.length > 1;
 
   return (

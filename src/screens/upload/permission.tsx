@@ -1,9 +1,9 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { type ReactNode, useState } from 'react';
 
 import { type Permission } from '../../services';
 import { useApp } from '../../state/app';
 import { Banner } from '../../ui/banner';
+import { useOnReturn } from '../../ui/use-on-return';
 
 const EXPLANATIONS = {
   camera: {
@@ -24,14 +24,9 @@ export function usePermission(permission: Permission): {
   request(): Promise<boolean>;
 } {
   const [isRefused, setIsRefused] = useState(false);
-
-  useEffect(() => {
-    if (!isRefused) return undefined;
-    const listener = AppState.addEventListener('change', async (state) => {
-      if (state === 'active' && (await permission.isGranted())) setIsRefused(false);
-    });
-    return () => listener.remove();
-  }, [isRefused, permission]);
+  useOnReturn(async () => {
+    if (await permission.isGranted()) setIsRefused(false);
+  });
 
   return {
     isRefused,

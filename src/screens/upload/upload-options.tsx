@@ -9,8 +9,8 @@ import { type UploadOrder } from '../../state/uploads/uploads';
 import { FieldNote } from '../../ui/form-field';
 import { Group } from '../../ui/group';
 import { layout } from '../../ui/layout';
-import { CheckRow, SwitchRow } from '../../ui/toggle-rows';
 import { Text } from '../../ui/text';
+import { CheckRow, SwitchRow } from '../../ui/toggle-rows';
 import { statusOf } from '../shared/connection-status';
 import { ShowForChoices } from '../shared/show-for-choices';
 
@@ -76,7 +76,7 @@ function Target({
   isOn: boolean;
   onChange(isOn: boolean): void;
 }): ReactNode {
-  const { connection } = useApp().remotes.tv(player.id);
+  const { connection } = useApp().remotes.basic(player.id);
   useEffect(() => connection.watch(), [connection]);
   const { word } = statusOf(useSnapshot(connection.health));
   return <CheckRow title={player.name} detail={word} isOn={isOn} onChange={onChange} />;

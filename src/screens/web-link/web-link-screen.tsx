@@ -2,9 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useSnapshot } from 'valtio';
 
+import { namesOf } from '../../model/asset';
 import { freeFileName } from '../../model/file-name';
 import { linkFileName, readWebLink, webLinkProblem } from '../../model/web-link';
-import { namesOf } from '../../state/library/assets';
+import { createLinkDraft } from '../../state/library/link-draft';
 import { FormField } from '../../ui/form-field';
 import { Scroll } from '../../ui/scroll';
 import { ConnectionBanner } from '../shared/connection-banner';
@@ -20,6 +21,7 @@ export const WebLinkScreen = forPlayer(function WebLink({ remote }: RemoteProps)
   });
   const [address, name] = useWatch({ control, name: ['address', 'name'] });
   const { items } = useSnapshot(remote.assets.state);
+  const [draft] = useState(() => createLinkDraft(remote));
   const [openedAt] = useState(() => new Date());
   const liftGuard = useLeaveGuard(formState.isDirty);
   const link = readWebLink(address);
@@ -32,7 +34,7 @@ export const WebLinkScreen = forPlayer(function WebLink({ remote }: RemoteProps)
       footer={
         <SaveButtons
           remote={remote}
-          save={link && fileName ? () => remote.assets.addLink(fileName, link.url) : null}
+          save={link && fileName ? () => draft.save(fileName, link.url) : null}
           play={remote.playback.playAsset}
           beforeLeaving={liftGuard}
         />

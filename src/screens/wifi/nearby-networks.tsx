@@ -2,10 +2,11 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 
 import { type WifiConfig } from '../../model/wifi';
-import { nullIfFails } from '../../state/async';
+import { nullOnPlayerError } from '../../state/async';
 import { Choices } from '../../ui/choices';
 import { FieldNote } from '../../ui/form-field';
-import { type RemoteProps, useIsUsable } from '../shared/for-player';
+import { type RemoteProps } from '../shared/for-player';
+import { useIsUsable } from '../shared/use-is-usable';
 
 type Props = RemoteProps & { control: Control<WifiConfig>; onPick(ssid: string): void };
 
@@ -16,7 +17,7 @@ export function NearbyNetworks({ remote, control, onPick }: Props): ReactNode {
   const [names, setNames] = useState<string[] | null>(null);
 
   useEffect(() => {
-    if (isUsable) void nullIfFails(remote.wifi.scan()).then((found) => setNames(found ?? []));
+    if (isUsable) void nullOnPlayerError(remote.wifi.scan()).then((found) => setNames(found ?? []));
   }, [remote, isUsable]);
 
   if (names === null) return isUsable && <FieldNote hint="Looking for networks near the player…" />;

@@ -11,7 +11,7 @@ import { Text } from '../../ui/text';
 import { useNow } from '../../ui/use-now';
 import { type RemoteProps } from '../shared/for-player';
 import { PlayerScreen } from '../shared/player-screen';
-import { editPlayerAction, findAgainAction } from '../shared/use-action';
+import { editPlayerAction, findAgainAction } from '../shared/remedies';
 
 const HOTSPOT_STEPS = [
   'A player on version 5.4 or later opens its own Wi-Fi, named “piplayer_” and four characters. Join it with the passphrase “piplayer”.',
@@ -41,9 +41,13 @@ export function WatchView({ remote, watch }: RemoteProps & { watch: WifiWatch })
         {outcome === 'waiting' && <Waiting watch={watch} />}
         {outcome === 'joined' && (
           <Banner
-            tone="good"
+            tone={watch.isUnprovable ? 'caution' : 'good'}
             title={`The player is on “${ssid}”`}
-            message="It answers at the same address as before."
+            message={
+              watch.isUnprovable
+                ? 'It was on this network before and did not confirm the change, so it may still have the old passphrase.'
+                : 'It answers at the same address as before.'
+            }
           />
         )}
         {outcome === 'unchanged' && (

@@ -6,10 +6,13 @@ import { type PlayerStatus } from '../../model/status';
 import { type PlayerClient } from '../../player/player-client';
 import { isPlayerError, PlayerError } from '../../player/player-error';
 import { type Services } from '../../services';
-import { nullIfFails } from '../async';
+import { nullOnPlayerError } from '../async';
 import { type Players } from '../players';
-import { createHealth, type HealthState, SILENCE_UNTIL_OFFLINE_MS } from './health';
+import { createHealth, type HealthState } from './health';
 import { createPoller } from './poller';
+
+/** How long a matching serial number is trusted. Polls renew it well within this. */
+const RECOGNITION_LASTS_MS = 15_000;
 
 type Call<Result> = (client: PlayerClient) => Promise<Result>;
 
@@ -23,6 +26,8 @@ export type Connection = {
   read<Result>(call: Call<Result>): Promise<Result>;
   /** A status that was asked for after this call. */
   freshStatus(): Promise<PlayerStatus>;
+  /** Gets the store a fresh status ahead of the next poll, unless the app is in the background. */
+  pollNow(): void;
   /** For picture sources. Null without a password. */
   clientIfAny(): PlayerClient | null;
   watch(): () => void;
@@ -32,7 +37,7 @@ export type Connection = {
   close(): void;
 };
 
-/** The line to one player. Every call passes through it, so it knows how the player is doing. */
+/** The line to a saved player at its saved address. It judges the player's health by each call. */
 export function createConnection(
   services: Services,
   players: Players,
@@ -40,27 +45,41 @@ export function createConnection(
 ): Connection {
   const state = proxy<Connection['state']>({ status: null, askedAt: 0 });
   const health = createHealth(players, playerId);
-  const poller = createPoller(() => nullIfFails(currentStatus()), health.setPolling);
+  const poller = createPoller(() => nullOnPlayerError(currentStatus()), health.setPolling);
   let client: PlayerClient | null = null;
   let statusOnItsWay: Promise<PlayerStatus> | null = null;
   let isRecognised = false;
+  let isForeground = true;
+  let isClosed = false;
 
   function getClient(): PlayerClient {
+    if (isClosed) throw new PlayerError('unreachable');
     client ??= services.createClient(players.loginOf(playerId));
     return client;
   }
 
+  function clientIfAny(): PlayerClient | null {
+    try {
+      return getClient();
+    } catch (error) {
+      if (error instanceof PlayerError) return null;
+      throw error;
+    }
+  }
+
   async function send<Result>(call: Call<Result>): Promise<Result> {
     const sentWith = getClient();
-    const reportFailure = health.attempt();
+    const attempt = health.startAttempt();
     const [outcome] = await Promise.allSettled([call(sentWith)]);
     // The player was edited or deleted meanwhile, so this may be another device's answer.
     if (sentWith !== client) throw new PlayerError('unreachable');
-    if (outcome.status === 'fulfilled') return outcome.value;
-
+    if (outcome.status === 'fulfilled') {
+      attempt.succeeded();
+      return outcome.value;
+    }
     const error: unknown = outcome.reason;
     if (isPlayerError(error, 'unreachable')) isRecognised = false;
-    if (error instanceof PlayerError) reportFailure(error.kind);
+    if (error instanceof PlayerError) attempt.failed(error.kind);
     throw error;
   }
 
@@ -76,44 +95,48 @@ export function createConnection(
     }
     if (!isEqual(state.status, status)) state.status = ref(status);
     state.askedAt = askedAt;
-    health.state.obstacle = null;
-    health.answered();
-    if (savedSerial === null && status.serial !== null)
+    health.gaveStatus();
+    if (savedSerial === null && status.serial !== null) {
       players.note(playerId, { serial: status.serial });
+    }
     return status;
   }
 
   function currentStatus(): Promise<PlayerStatus> {
-    statusOnItsWay ??= askStatus().finally(() => {
-      statusOnItsWay = null;
+    if (statusOnItsWay) return statusOnItsWay;
+    const asking = askStatus().finally(() => {
+      if (statusOnItsWay === asking) statusOnItsWay = null;
     });
-    return statusOnItsWay;
+    statusOnItsWay = asking;
+    return asking;
   }
 
   async function freshStatus(): Promise<PlayerStatus> {
-    if (statusOnItsWay) await nullIfFails(statusOnItsWay);
+    if (statusOnItsWay) await nullOnPlayerError(statusOnItsWay);
     return currentStatus();
   }
 
-  /** Addresses can be traded whenever the app is not looking. */
-  async function recognise(): Promise<void> {
-    const isRecent = isRecognised && Date.now() - state.askedAt < SILENCE_UNTIL_OFFLINE_MS;
-    if (!isRecent && players.get(playerId).serial !== null) await currentStatus();
+  function pollNow(): void {
+    if (isForeground) void nullOnPlayerError(freshStatus());
   }
 
-  function clientIfAny(): PlayerClient | null {
-    try {
-      return getClient();
-    } catch (error) {
-      if (isPlayerError(error, 'password-missing')) return null;
-      throw error;
-    }
+  /** Addresses can be traded whenever the app is not looking. */
+  function isInDoubt(): boolean {
+    if (isClosed || players.get(playerId).serial === null) return false;
+    return !isRecognised || Date.now() - state.askedAt >= RECOGNITION_LASTS_MS;
+  }
+
+  async function recognise(): Promise<void> {
+    if (isInDoubt()) await currentStatus();
+    // That status may have been on its way since before the app was suspended.
+    if (isInDoubt()) await currentStatus();
   }
 
   return {
     state,
     health: health.state,
     freshStatus,
+    pollNow,
     clientIfAny,
     watch: poller.watch,
     async command(call) {
@@ -124,19 +147,22 @@ export function createConnection(
       const [result] = await Promise.all([send(call), recognise()]);
       return result;
     },
-    setForeground(isForeground) {
+    setForeground(value) {
+      isForeground = value;
       isRecognised = false;
-      poller.setForeground(isForeground);
+      poller.setForeground(value);
     },
     reconnect() {
       client = null;
+      statusOnItsWay = null;
       isRecognised = false;
       state.status = null;
       health.forget();
-      void nullIfFails(freshStatus());
+      pollNow();
     },
     close() {
       client = null;
+      isClosed = true;
       poller.stop();
     },
   };

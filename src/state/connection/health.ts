@@ -6,7 +6,7 @@ import { type Players } from '../players';
 
 const FAILURES_UNTIL_OFFLINE = 3;
 /** An unplugged player times out rather than refuses, and three timeouts would take 24 s. */
-export const SILENCE_UNTIL_OFFLINE_MS = 15_000;
+const SILENCE_UNTIL_OFFLINE_MS = 15_000;
 const LAST_SEEN_SAVE_INTERVAL_MS = 60_000;
 
 /** Something that blocks every command until the user puts it right. */
@@ -20,9 +20,10 @@ export type HealthState = {
 
 type Health = {
   state: HealthState;
-  answered(): void;
-  /** Call as a request leaves, and call what it answers if the request fails. */
-  attempt(): (kind: PlayerErrorKind) => void;
+  /** The right player gave its status, so nothing stands in the way. */
+  gaveStatus(): void;
+  /** Call as a request leaves. */
+  startAttempt(): { succeeded(): void; failed(kind: PlayerErrorKind): void };
   failed(kind: PlayerErrorKind): void;
   setPolling(isPolling: boolean): void;
   forget(): void;
@@ -60,8 +61,11 @@ export function createHealth(players: Players, playerId: string): Health {
     const isDue =
       lastStatus === 'online' &&
       Date.now() - Date.parse(saved.lastSeenAt ?? saved.createdAt) >= LAST_SEEN_SAVE_INTERVAL_MS;
-    if (isDue || saved.lastStatus !== lastStatus) {
+    if (!isDue && saved.lastStatus === lastStatus) return;
+    try {
       players.note(playerId, { lastStatus, lastSeenAt: state.lastSeenAt });
+    } catch {
+      // This runs from timers, where a full phone must not crash the app. The next poll saves again.
     }
   }
 
@@ -103,13 +107,21 @@ export function createHealth(players: Players, playerId: string): Health {
 
   return {
     state,
-    answered,
     failed,
-    attempt() {
+    gaveStatus() {
+      state.obstacle = null;
+      answered();
+    },
+    startAttempt() {
       const failuresBefore = failures;
-      return (kind) => {
-        // Requests that were under way together and fail together are one failure, not a row of them.
-        if (failures <= failuresBefore) failed(kind);
+      return {
+        succeeded() {
+          failures = 0;
+        },
+        failed(kind) {
+          // Requests that were under way together count as one failure, not as a row of them.
+          if (failures <= failuresBefore) failed(kind);
+        },
       };
     },
     setPolling(value) {

@@ -1,11 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import { ref } from 'valtio';
 
-import { type Asset, assetNamed, lacksDetails, withKnownDetails } from '../../model/asset';
-import { freeFileName } from '../../model/file-name';
-import { isUnanswered } from '../../player/player-error';
+import { type Asset, lacksDetails, namesOf, withKnownDetails } from '../../model/asset';
 import { loadAssets, replaceAssets, saveAssetDetails } from '../../storage/assets';
 import { type Database } from '../../storage/database';
+import { ignoreMissing } from '../async';
 import { type Connection } from '../connection/connection';
 import { createDetailsQueue } from './details-queue';
 import { createSavedList, type ListState } from './saved-list';
@@ -18,7 +17,6 @@ export type Assets = {
   keepInView(fileName: string): () => void;
   /** Lists a file that the player has just stored. */
   add(asset: Asset): void;
-  addLink(fileName: string, url: string): Promise<Asset>;
   remove(fileName: string): Promise<void>;
 };
 
@@ -31,8 +29,6 @@ export function createAssets(database: Database, playerId: string, connection: C
   });
   const { state } = list;
   let listedWithoutDetails: string[] = [];
-  /** A link that may be on the player already, so that saving it again makes no second one. */
-  let unansweredLink: { wantedName: string; url: string; fileName: string } | null = null;
 
   async function fetchList(): Promise<Asset[]> {
     const listed = await connection.read((client) => client.listAssets());
@@ -73,36 +69,11 @@ export function createAssets(database: Database, playerId: string, connection: C
       await list.refresh();
       details.want(listedWithoutDetails);
     },
-    async addLink(wantedName, url) {
-      const names = namesOf(await refresh());
-      const earlier = unansweredLink;
-      unansweredLink = null;
-      if (
-        earlier?.wantedName === wantedName &&
-        earlier.url === url &&
-        names.includes(earlier.fileName)
-      ) {
-        return assetNamed(earlier.fileName);
-      }
-      const fileName = freeFileName(wantedName, names);
-      try {
-        await connection.command((client) => client.addLink(fileName, url));
-      } catch (error) {
-        if (isUnanswered(error)) unansweredLink = { wantedName, url, fileName };
-        throw error;
-      }
-      add(assetNamed(fileName));
-      return assetNamed(fileName);
-    },
     async remove(fileName) {
-      await connection.command((client) => client.deleteAsset(fileName));
+      await connection.command((client) => client.deleteAsset(fileName)).catch(ignoreMissing);
       list.set(allBut(fileName));
     },
   };
-}
-
-export function namesOf(assets: readonly Asset[]): string[] {
-  return assets.map((asset) => asset.fileName);
 }
 
 /** An asset that has not changed stays the same object, so that its row is not redrawn. */

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import { nullIfFails } from '../async';
+import { nullOnPlayerError } from '../async';
 
 /** Android runs five requests at once to a host, which leaves one for a command. */
 const MAX_REQUESTS_AT_ONCE = 4;
@@ -17,6 +17,7 @@ export function createDetailsQueue(
 ): DetailsQueue {
   const limit = pLimit(MAX_REQUESTS_AT_ONCE);
   const inView: string[] = [];
+  const onItsWay = new Set<string>();
   let wanted = new Set<string>();
 
   function enqueue(fileName: string): void {
@@ -25,13 +26,14 @@ export function createDetailsQueue(
       // The row may have scrolled away while it waited for its turn.
       if (!inView.includes(fileName) || !wanted.has(fileName)) return;
       wanted.delete(fileName);
-      await nullIfFails(fetchDetails(fileName));
+      onItsWay.add(fileName);
+      await nullOnPlayerError(fetchDetails(fileName)).finally(() => onItsWay.delete(fileName));
     });
   }
 
   return {
     want(fileNames) {
-      wanted = new Set(fileNames);
+      wanted = new Set(fileNames.filter((fileName) => !onItsWay.has(fileName)));
       inView.forEach(enqueue);
     },
     keepInView(fileName) {

@@ -1,12 +1,12 @@
 import { type Asset, isOwnThumbnail } from '../../model/asset';
 import { type PictureSource } from '../../player/player-client';
-import { type Tv } from '../remote';
+import { type BasicRemote } from '../remote';
 
 export type PictureSize = 'small' | 'large';
 
 /** Where to load an asset's picture from, or null when it gets its type's icon. */
 export function pictureSourceOf(
-  { playerId, connection }: Tv,
+  { playerId, connection }: BasicRemote,
   asset: Asset,
   size: PictureSize,
 ): (PictureSource & { cacheKey: string }) | null {

@@ -39,7 +39,10 @@ export function createPlaylistDraft(
 
   /** The player empties an existing playlist of the same name, and still reports success. */
   async function create(name: string, fresh: Playlist[]): Promise<string> {
-    const leftover = fresh.find((playlist) => owns(playlist) && isSameName(playlist.name, name));
+    const leftover = fresh.find(
+      (playlist) =>
+        owns(playlist) && isSameName(playlist.name, name) && playlist.items.length === 0,
+    );
     if (leftover) return leftover.name;
     const problem = playlistNameProblem(name, fresh);
     if (problem) throw new UserError(problem);

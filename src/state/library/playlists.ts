@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { type Playlist, type PlaylistItem, playlistOf } from '../../model/playlist';
 import { type Database } from '../../storage/database';
 import { loadPlaylists, replacePlaylists } from '../../storage/playlists';
-import { nullIfFails } from '../async';
+import { ignoreMissing, nullOnPlayerError } from '../async';
 import { type Connection } from '../connection/connection';
 import { createSavedList, type ListState } from './saved-list';
 
@@ -41,10 +41,10 @@ export function createPlaylists(
           : [...state.items, saved],
       );
       // The next edit starts from the rows as the player wrote them.
-      void nullIfFails(refresh());
+      void nullOnPlayerError(refresh());
     },
     async remove(name) {
-      await connection.command((client) => client.deletePlaylist(name));
+      await connection.command((client) => client.deletePlaylist(name)).catch(ignoreMissing);
       set(state.items.filter((playlist) => playlist.name !== name));
     },
   };

@@ -32,13 +32,13 @@ export function createSavedList<Item>({ saved, save, fetch }: Source<Item>): Sav
     isLoaded: saved.length > 0,
     error: null,
   });
-  let clock = 0;
-  let shownAt = 0;
+  let turn = 0;
+  let shownTurn = 0;
 
-  function show(items: readonly Item[], knownAt: number): void {
+  function show(items: readonly Item[], knownInTurn: number): void {
     // A slow reply must not undo a change, or a list, that came after its request.
-    if (knownAt < shownAt) return;
-    shownAt = knownAt;
+    if (knownInTurn < shownTurn) return;
+    shownTurn = knownInTurn;
     state.isLoaded = true;
     state.error = null;
     if (isEqual(items, state.items)) return;
@@ -49,20 +49,20 @@ export function createSavedList<Item>({ saved, save, fetch }: Source<Item>): Sav
   return {
     state,
     async refresh() {
-      clock += 1;
-      const askedAt = clock;
+      turn += 1;
+      const askedInTurn = turn;
       try {
         const items = await fetch();
-        show(items, askedAt);
+        show(items, askedInTurn);
         return items;
       } catch (error) {
-        if (askedAt >= shownAt) state.error = messageOf(error);
+        if (askedInTurn >= shownTurn) state.error = messageOf(error);
         throw error;
       }
     },
     set(items) {
-      clock += 1;
-      show(items, clock);
+      turn += 1;
+      show(items, turn);
     },
   };
 }

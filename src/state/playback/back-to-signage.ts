@@ -1,30 +1,33 @@
 import { modeOf } from '../../model/on-tv';
+import { hasSomethingToShow } from '../../model/playlist';
 import { type PlayerStatus } from '../../model/status';
 import { isSettling, playlistKept, START_GRACE_MS } from '../../model/takeover';
 import { UserError } from '../../model/user-error';
-import { wayBack } from '../../model/way-back';
+import { playlistForRestart, wayBack } from '../../model/way-back';
 import { delay } from '../async';
 import { type Connection } from '../connection/connection';
 import { sendNormalPlaylist, sendPlaylistPlay, sendPlaylistStop, stopOwnFile } from './commands';
-import { type TakeoverLog } from './takeover-log';
+import { type TakeoverKeeper } from './takeover-keeper';
 
 const START_CHECK_INTERVAL_MS = 500;
+/** The time that a playlist is given to start again when status, naming it already, cannot tell. */
+const BLIND_START_MS = 2_000;
 
-export async function backToSignage(connection: Connection, log: TakeoverLog): Promise<void> {
-  await stopOwnFile(log);
-  if (modeOf(connection.state.status, log.current(), Date.now()) === 'signage') return;
+export async function backToSignage(connection: Connection, keeper: TakeoverKeeper): Promise<void> {
+  await stopOwnFile(keeper);
+  if (modeOf(connection.state.status, keeper.current(), Date.now()) === 'signage') return;
 
-  const status = await statusOnceStarted(connection, log);
-  const way = wayBack(status, log.current(), Date.now());
+  const status = await statusOnceStarted(connection, keeper);
+  const way = wayBack(status, keeper.current(), Date.now());
   switch (way.step) {
     case 'stop':
-      return sendPlaylistStop(log, way.playlist);
+      return sendPlaylistStop(keeper, way.playlist);
     case 'restart-schedule':
-      return restartSchedule(connection, log, way.playlist);
+      return restartSchedule(connection, keeper, status);
     case 'play-previous':
-      return playPrevious(connection, log, way.playlist);
+      return playPrevious(connection, keeper, way.playlist);
     case 'keep-playing':
-      return log.change(playlistKept);
+      return keeper.change(playlistKept);
     case 'nothing':
       return;
   }
@@ -33,31 +36,50 @@ export async function backToSignage(connection: Connection, log: TakeoverLog): P
 /** Only a stop brings a schedule back, and a stop is only safe after a play. */
 export async function restartSchedule(
   connection: Connection,
-  log: TakeoverLog,
-  scheduledPlaylist: string,
+  keeper: TakeoverKeeper,
+  status: PlayerStatus,
 ): Promise<void> {
-  await sendPlaylistPlay(log, scheduledPlaylist);
-  const status = await statusOnceStarted(connection, log);
-  if (status.currentPlaylist !== scheduledPlaylist) {
-    throw new UserError('The player has not started its playlist. Wait a moment and try again.');
+  const name = playlistForRestart(status, await playablePlaylists(connection));
+  if (name === null) throw new UserError('None of the scheduled playlists has anything to show.');
+  await sendPlaylistPlay(keeper, name);
+  if (name === status.currentPlaylist) await delay(BLIND_START_MS);
+
+  const started = await statusOnceStarted(connection, keeper);
+  if (started.currentPlaylist !== name) {
+    throw new UserError(
+      'The player has not started its playlist. In a moment, restart the schedule from Home’s menu.',
+    );
   }
-  await sendPlaylistStop(log, scheduledPlaylist);
+  await sendPlaylistStop(keeper, name);
 }
 
-async function playPrevious(connection: Connection, log: TakeoverLog, name: string): Promise<void> {
-  // A player may accept a playlist that is gone or empty, and then show nothing.
-  const playlists = await connection.read((client) => client.listPlaylists());
-  const canPlay = playlists.some((playlist) => playlist.name === name && playlist.items.length > 0);
-  if (canPlay) await sendNormalPlaylist(log, name);
-  else log.change(playlistKept);
+async function playPrevious(
+  connection: Connection,
+  keeper: TakeoverKeeper,
+  name: string,
+): Promise<void> {
+  const playable = await playablePlaylists(connection);
+  if (playable.includes(name)) await sendNormalPlaylist(keeper, name);
+  else keeper.change(playlistKept);
+}
+
+/** A player may accept a playlist that is gone, or whose files are, and then show nothing. */
+async function playablePlaylists(connection: Connection): Promise<string[]> {
+  const [playlists, assets] = await connection.read((client) =>
+    Promise.all([client.listPlaylists(), client.listAssets()]),
+  );
+  return playlists.filter(({ items }) => hasSomethingToShow(items, assets)).map(({ name }) => name);
 }
 
 /** A fresh status, taken once our playlist shows in it or has had its time to. */
-async function statusOnceStarted(connection: Connection, log: TakeoverLog): Promise<PlayerStatus> {
+async function statusOnceStarted(
+  connection: Connection,
+  keeper: TakeoverKeeper,
+): Promise<PlayerStatus> {
   for (let waitedMs = 0; ; waitedMs += START_CHECK_INTERVAL_MS) {
     const status = await connection.freshStatus();
-    log.reconcile();
-    const takeover = log.current();
+    keeper.reconcile();
+    const takeover = keeper.current();
     const isStillStarting =
       takeover.playlist !== null &&
       takeover.playlist.name !== status.currentPlaylist &&

@@ -6,14 +6,14 @@ import {
   startingPlaylist,
   stoppingPlaylist,
 } from '../../model/takeover';
-import { type TakeoverLog } from './takeover-log';
+import { type TakeoverKeeper } from './takeover-keeper';
 
 export function sendFilePlay(
-  log: TakeoverLog,
+  keeper: TakeoverKeeper,
   asset: Asset,
   showForSec: number | null,
 ): Promise<void> {
-  return log.send({
+  return keeper.send({
     beforeSending: (takeover, now) => startingFile(takeover, asset, showForSec, now),
     request: (client) => client.playFile(asset.fileName, showForSec),
     onAccepted: fileStarted,
@@ -21,20 +21,20 @@ export function sendFilePlay(
 }
 
 /** Sending this twice is harmless, so the file is forgotten only once the player accepts. */
-export function sendFileStop(log: TakeoverLog, fileName: string): Promise<void> {
-  return log.send({
+export function sendFileStop(keeper: TakeoverKeeper, fileName: string): Promise<void> {
+  return keeper.send({
     request: (client) => client.stopFile(fileName),
     onAccepted: (takeover) => ({ ...takeover, file: null }),
   });
 }
 
-export async function stopOwnFile(log: TakeoverLog): Promise<void> {
-  const { file } = log.current();
-  if (file) await sendFileStop(log, file.name);
+export async function stopOwnFile(keeper: TakeoverKeeper): Promise<void> {
+  const { file } = keeper.current();
+  if (file) await sendFileStop(keeper, file.name);
 }
 
-export function sendPlaylistPlay(log: TakeoverLog, name: string): Promise<void> {
-  return log.send({
+export function sendPlaylistPlay(keeper: TakeoverKeeper, name: string): Promise<void> {
+  return keeper.send({
     beforeSending: (takeover) => startingPlaylist(takeover, name),
     request: (client) => client.playPlaylist(name),
     onAccepted: (takeover) => playlistStarted(takeover, name),
@@ -42,16 +42,16 @@ export function sendPlaylistPlay(log: TakeoverLog, name: string): Promise<void> 
 }
 
 /** Sending this twice leaves the TV black, so the playlist is forgotten before it leaves. */
-export function sendPlaylistStop(log: TakeoverLog, name: string): Promise<void> {
-  return log.send({
+export function sendPlaylistStop(keeper: TakeoverKeeper, name: string): Promise<void> {
+  return keeper.send({
     beforeSending: stoppingPlaylist,
     request: (client) => client.stopPlaylist(name),
   });
 }
 
 /** Plays the normal content of a player with no schedule, which ends our takeover. */
-export function sendNormalPlaylist(log: TakeoverLog, name: string): Promise<void> {
-  return log.send({
+export function sendNormalPlaylist(keeper: TakeoverKeeper, name: string): Promise<void> {
+  return keeper.send({
     request: (client) => client.playPlaylist(name),
     onAccepted: (takeover) => ({ ...takeover, playlist: null }),
   });

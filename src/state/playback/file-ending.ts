@@ -1,10 +1,10 @@
 import { fileEndsAt, isFileOver, type TakenFile } from '../../model/takeover';
-import { nullIfFails } from '../async';
 import { type Connection } from '../connection/connection';
 
 type FileEnding = {
   /** Call whenever the takeover's file or the status may have changed. */
   check(file: TakenFile | null): void;
+  stop(): void;
 };
 
 /** Calls `onOver`, once a file, when a timed picture's time is up or a video has ended. */
@@ -13,6 +13,7 @@ export function createFileEnding(connection: Connection, onOver: () => void): Fi
   let reportedStart: number | null = null;
 
   return {
+    stop: () => clearTimeout(timer),
     check(file) {
       clearTimeout(timer);
       if (!file || file.startedAt === reportedStart) return;
@@ -25,7 +26,7 @@ export function createFileEnding(connection: Connection, onOver: () => void): Fi
       }
       const endsAt = fileEndsAt(file);
       if (endsAt !== null && endsAt > Date.now()) {
-        timer = setTimeout(() => void nullIfFails(connection.freshStatus()), endsAt - Date.now());
+        timer = setTimeout(connection.pollNow, endsAt - Date.now());
       }
     },
   };

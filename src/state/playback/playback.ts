@@ -4,16 +4,14 @@ import { proxy, ref, subscribe } from 'valtio';
 
 import { type Asset } from '../../model/asset';
 import { type OnTv, whatIsOnTv } from '../../model/on-tv';
-import { firstScheduled } from '../../model/status';
 import { NO_TAKEOVER, pauseToggled, playlistKept, type Takeover } from '../../model/takeover';
-import { UserError } from '../../model/user-error';
 import { type Device } from '../../services';
-import { nullIfFails } from '../async';
+import { nullOnPlayerError } from '../async';
 import { type Connection } from '../connection/connection';
 import { backToSignage, restartSchedule } from './back-to-signage';
 import { sendFilePlay, sendFileStop, sendPlaylistPlay, stopOwnFile } from './commands';
 import { createFileEnding } from './file-ending';
-import { type TakeoverLog } from './takeover-log';
+import { type TakeoverKeeper } from './takeover-keeper';
 
 type PlaybackState = {
   onTv: OnTv;
@@ -40,17 +38,21 @@ export type Playback = {
 };
 
 /** What is on a player's TV, and the commands that change it. */
-export function createPlayback(connection: Connection, log: TakeoverLog, device: Device): Playback {
+export function createPlayback(
+  connection: Connection,
+  keeper: TakeoverKeeper,
+  device: Device,
+): Playback {
   const state = proxy<PlaybackState>({
-    onTv: ref(whatIsOnTv(null, log.current(), Date.now())),
-    takeover: ref(log.current()),
+    onTv: ref(whatIsOnTv(null, keeper.current(), Date.now())),
+    takeover: ref(keeper.current()),
     pausedItem: null,
     isBusy: false,
   });
   const oneAtATime = pLimit(1);
   const fileEnding = createFileEnding(
     connection,
-    () => void nullIfFails(run(() => stopOwnFile(log))),
+    () => void nullOnPlayerError(run(() => stopOwnFile(keeper))),
   );
   const unsubscribe = subscribe(connection.state, showLatest);
   let commandsUnderWay = 0;
@@ -59,8 +61,8 @@ export function createPlayback(connection: Connection, log: TakeoverLog, device:
   function showLatest(): void {
     state.isBusy = commandsUnderWay > 0;
     if (state.isBusy) return;
-    log.reconcile();
-    const takeover = log.current();
+    keeper.reconcile();
+    const takeover = keeper.current();
     const onTv = whatIsOnTv(connection.state.status, takeover, Date.now());
     if (!isEqual(onTv, state.onTv)) state.onTv = ref(onTv);
     if (onTv.file !== state.pausedItem) state.pausedItem = null;
@@ -75,7 +77,7 @@ export function createPlayback(connection: Connection, log: TakeoverLog, device:
     try {
       await oneAtATime(command);
       device.hapticTick();
-      void nullIfFails(connection.freshStatus());
+      connection.pollNow();
     } finally {
       commandsUnderWay -= 1;
       showLatest();
@@ -83,9 +85,9 @@ export function createPlayback(connection: Connection, log: TakeoverLog, device:
   }
 
   async function togglePause(): Promise<void> {
-    const { file } = log.current();
+    const { file } = keeper.current();
     if (file) {
-      return log.send({
+      return keeper.send({
         request: (client) => client.toggleFilePause(file.name),
         onAccepted: pauseToggled,
       });
@@ -97,33 +99,31 @@ export function createPlayback(connection: Connection, log: TakeoverLog, device:
 
   return {
     state,
-    playAsset: (asset, showForSec = null) => run(() => sendFilePlay(log, asset, showForSec)),
+    playAsset: (asset, showForSec = null) => run(() => sendFilePlay(keeper, asset, showForSec)),
     playPlaylist: (name) =>
       run(async () => {
-        await sendPlaylistPlay(log, name);
+        await sendPlaylistPlay(keeper, name);
         state.pausedItem = null;
         // A file would go on covering the playlist.
-        await stopOwnFile(log);
+        await stopOwnFile(keeper);
       }),
     togglePause: () => run(togglePause),
     skip: (direction) => run(() => connection.command((client) => client.skip(direction))),
-    stopFile: () => run(() => sendFileStop(log, state.onTv.file ?? '')),
-    backToSignage: () => run(() => backToSignage(connection, log)),
+    stopFile: () => run(() => sendFileStop(keeper, state.onTv.file ?? '')),
+    backToSignage: () => run(() => backToSignage(connection, keeper)),
     restartSchedule: () =>
       run(async () => {
-        const scheduled = firstScheduled((await connection.freshStatus()).scheduledPlaylists);
-        if (scheduled === null) throw new UserError('This player has no schedule to restart.');
-        await stopOwnFile(log);
-        await restartSchedule(connection, log, scheduled);
+        await stopOwnFile(keeper);
+        await restartSchedule(connection, keeper, await connection.freshStatus());
       }),
-    keepPlaylist: () => run(async () => log.change(playlistKept)),
+    keepPlaylist: () => run(async () => keeper.change(playlistKept)),
     forget() {
-      log.change(() => NO_TAKEOVER);
+      keeper.change(() => NO_TAKEOVER);
       showLatest();
     },
     close() {
       unsubscribe();
-      fileEnding.check(null);
+      fileEnding.stop();
     },
   };
 }

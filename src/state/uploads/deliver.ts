@@ -1,10 +1,10 @@
+import { namesOf } from '../../model/asset';
 import { freeFileName } from '../../model/file-name';
 import { type UploadJob } from '../../model/upload';
 import { UserError } from '../../model/user-error';
 import { isPlayerError, isUnanswered, PlayerError } from '../../player/player-error';
 import { type Files } from '../../services';
-import { nullIfFails } from '../async';
-import { namesOf } from '../library/assets';
+import { nullOnPlayerError } from '../async';
 import { type Remote } from '../remote';
 import { checkPhoneHasRoom } from './prepare';
 
@@ -70,7 +70,7 @@ async function checkForFullDisks(delivery: Delivery, error: PlayerError): Promis
   // A player whose disk fills up answers with a bare error page.
   if (
     isPlayerError(error, 'player-fault') &&
-    (await nullIfFails(remote.connection.freshStatus()))
+    (await nullOnPlayerError(remote.connection.freshStatus()))
   ) {
     await checkPlayerHasRoom(delivery);
   }

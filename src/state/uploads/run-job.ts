@@ -1,9 +1,9 @@
 import { type Asset, assetNamed } from '../../model/asset';
-import { type UploadJob } from '../../model/upload';
+import { reservedNames, type UploadJob } from '../../model/upload';
 import { messageOf } from '../../model/user-error';
 import { isPlayerError } from '../../player/player-error';
 import { type Files } from '../../services';
-import { nullIfFails } from '../async';
+import { nullOnPlayerError } from '../async';
 import { type Remote } from '../remote';
 import { deliver } from './deliver';
 import { type Jobs } from './jobs';
@@ -23,9 +23,9 @@ export async function runJob(run: Run): Promise<void> {
   // Done comes before processing, which may re-encode the file: a retry would not know it by size.
   jobs.change(job.id, { state: 'done', progress: 1, sentAs: asset.fileName });
   const stored = { fileName: asset.fileName, sizeBytes: job.sizeBytes, mime: job.mime };
-  await nullIfFails(remote.connection.command((client) => client.processUpload(stored)));
+  await nullOnPlayerError(remote.connection.command((client) => client.processUpload(stored)));
 
-  if (!job.playAfter) return;
+  if (!job.playAfter || run.signal.aborted) return;
   try {
     await remote.playback.playAsset(asset, job.showForSec);
     jobs.change(job.id, { playAfter: false });
@@ -42,10 +42,10 @@ async function upload({ job, jobs, remote, files, signal }: Run): Promise<Asset>
     remote,
     files,
     signal,
-    reservedNames: jobs.state.all
-      .filter((other) => other.playerId === job.playerId && other.id !== job.id)
-      .filter((other) => other.state !== 'done')
-      .flatMap((other) => other.sentAs ?? []),
+    reservedNames: reservedNames(
+      jobs.state.all.filter((other) => other.id !== job.id),
+      job.playerId,
+    ),
     onNamed: (sentAs, localUri) => jobs.change(job.id, { sentAs, localUri }),
     // Progress is shown but not saved.
     onProgress: (progress) => (job.progress = progress),

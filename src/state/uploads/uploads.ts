@@ -25,6 +25,8 @@ export type Uploads = {
   retry(jobId: string): void;
   /** Cancels the job if it is under way. */
   discard(jobId: string): void;
+  /** Clears the news that a file arrived but could not be played. */
+  dismiss(jobId: string): void;
   discardAllFor(playerId: string): void;
 };
 
@@ -116,6 +118,7 @@ export function createUploads(services: Services, database: Database, remotes: R
       jobs.change(jobId, { state: 'pending', progress: 0, error: null, remedy: null });
       enqueue(job);
     },
+    dismiss: (jobId) => jobs.change(jobId, { error: null }),
     discardAllFor(playerId) {
       for (const job of jobs.state.all.filter((each) => each.playerId === playerId))
         discard(job.id);

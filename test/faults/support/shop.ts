@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createFakeClient } from '../../../dev/fake/fake-client';
 import { secretsIn } from '../../../dev/memory-secrets';
+import { isOutsideSchedule } from '../../../src/model/status';
 import { UserError } from '../../../src/model/user-error';
 import { createApp } from '../../../src/state/app';
 import { prepareDatabase } from '../../../src/storage/migrations';
@@ -22,6 +23,16 @@ beforeEach(async () => {
   prepareDatabase(database);
   jest.useFakeTimers({ now: new Date(2027, 0, 7, 9, 30) });
 });
+
+/** The fake knows that a file was started by hand. A real player's status does not. */
+function withRealMode(client) {
+  async function getStatus() {
+    const status = await client.getStatus();
+    const isManual = isOutsideSchedule(status.currentPlaylist, status.scheduledPlaylists);
+    return { ...status, mode: isManual ? 'manual' : 'signage' };
+  }
+  return { ...client, getStatus };
+}
 
 /** Clearing Jest's timers also rewinds its clock, which the fake player reads too. */
 function dropTimers() {
@@ -48,7 +59,8 @@ export async function openShop(playerOptions = {}) {
   }
 
   const services = {
-    createClient: (login) => lossyClient(createFakeClient(player, login, storage.read), takeFault),
+    createClient: (login) =>
+      lossyClient(withRealMode(createFakeClient(player, login, storage.read)), takeFault),
     openDatabase: () => database,
     secrets: secretsIn(new Map()),
     files: storage.files,

@@ -16,7 +16,7 @@ type Command = {
   onAccepted?: Change;
 };
 
-export type TakeoverLog = {
+export type TakeoverKeeper = {
   current(): Takeover;
   change(change: Change): void;
   /** Takes in the connection's latest status. */
@@ -27,11 +27,11 @@ export type TakeoverLog = {
 const unchanged: Change = (takeover) => takeover;
 
 /** Keeps a player's takeover on disk in step with the commands sent, whenever the app is killed. */
-export function createTakeoverLog(
+export function createTakeoverKeeper(
   database: Database,
   playerId: string,
   connection: Connection,
-): TakeoverLog {
+): TakeoverKeeper {
   let takeover = loadTakeover(database, playerId);
 
   function change(apply: Change): void {
