@@ -1,4 +1,4 @@
-import { tidy, withoutAccents } from './text';
+import { tidy, withoutAccents, withPlainPunctuation } from './text';
 
 const MAX_OWN_THUMBNAIL_BYTES = 2_000_000;
 
@@ -85,7 +85,7 @@ export function searchAssets(
 }
 
 function searchable(text: string): string {
-  return withoutAccents(text).toLowerCase().replace(/[‘’]/g, "'");
+  return withPlainPunctuation(withoutAccents(text)).toLowerCase();
 }
 
 export function namesOf(assets: readonly Asset[]): string[] {

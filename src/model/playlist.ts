@@ -1,7 +1,7 @@
 import { type Asset } from './asset';
 import { nameProblem } from './player';
 import { TV_OFF } from './status';
-import { hasControlCharacters, type Problem, tidy } from './text';
+import { hasControlCharacters, type Problem, tidy, withPlainPunctuation } from './text';
 
 /** Some player versions drop these from a new name. */
 const DROPPED_BY_PLAYERS = /[&/\\#,+()$~%'":*?<>{}^]/g;
@@ -22,7 +22,7 @@ export function playlistOf(name: string, items: readonly PlaylistItem[]): Playli
 }
 
 function comparableName(name: string): string {
-  return tidy(name.replace(DROPPED_BY_PLAYERS, '')).toLowerCase();
+  return tidy(withPlainPunctuation(name).replace(DROPPED_BY_PLAYERS, '')).toLowerCase();
 }
 
 export function isSameName(a: string, b: string): boolean {

@@ -23,6 +23,15 @@ export function readWholeNumber(typed: string): number | null {
   return /^\d+$/.test(text) ? Number(text) : null;
 }
 
+/** For comparing. Phone keyboards curl quotes and lengthen dashes, and pasted spaces vary. */
+export function withPlainPunctuation(text: string): string {
+  return text
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[\u2010-\u2015]/g, '-')
+    .replace(/\s/g, ' ');
+}
+
 export function withoutAccents(text: string): string {
   return text.normalize('NFKD').replace(COMBINING_ACCENTS, '');
 }

@@ -16,6 +16,7 @@ test.each([
   ['a\tb', /tabs or line breaks/],
   ['..', /letter or digit/],
   ['#%&', /letter or digit/],
+  ['Tom’s\u00A0Café', /already has/],
   ['tv_off', /switching the TV off/],
   [" tom's cafe\u0301 ", /already has/],
 ])('%j is refused', (name, problem) => {
