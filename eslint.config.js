@@ -21,7 +21,7 @@ const layerZones = Object.entries(LAYERS).flatMap(([layer, allowed]) =>
     .map((other) => ({ target: `src/${layer}`, from: `src/${other}` })),
 );
 
-/** These type-check and pass in Node, then crash on the phone. */
+/** Neither TypeScript nor Jest notices these missing. */
 const MISSING_IN_HERMES = [
   { property: 'toSorted' },
   { property: 'throwIfAborted' },

@@ -28,8 +28,8 @@ describe('check 5: Tap to play', () => {
 
 describe('check 6: Long press', () => {
   const NOTICE = 'Playing on phone is not available';
-  /** The clock is real here, so polls and thumbnails go on whatever the user does. */
-  const BACKGROUND_REQUEST = /^GET \/(api\/status|media\/_thumbnails\/)/;
+  /** The clock is real here, so polls, the list and thumbnails go on whatever the user does. */
+  const BACKGROUND_REQUEST = /^GET \/(api\/status|api\/files|media\/_thumbnails\/)/;
 
   beforeEach(async () => {
     scene = await openHome();

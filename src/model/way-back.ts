@@ -1,5 +1,5 @@
 import { modeOf } from './on-tv';
-import { hasSchedule, type PlayerStatus } from './status';
+import { hasSchedule, type PlayerStatus, TV_OFF } from './status';
 import { type Takeover } from './takeover';
 
 /** What the playlist on a TV needs to hand the screen back, once any file is stopped. */
@@ -31,6 +31,8 @@ export function playlistForRestart(
   status: PlayerStatus,
   playable: readonly string[],
 ): string | null {
-  const candidates = status.scheduledPlaylists.filter((name) => playable.includes(name));
+  const scheduled = status.scheduledPlaylists.filter((name) => name !== TV_OFF);
+  const preferred = scheduled.filter((name) => playable.includes(name));
+  const candidates = preferred.length > 0 ? preferred : scheduled;
   return candidates.find((name) => name === status.currentPlaylist) ?? candidates[0] ?? null;
 }

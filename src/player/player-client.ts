@@ -42,7 +42,7 @@ export type PlayerClient = {
   getAsset(fileName: string): Promise<Asset>;
   /** Null when there is no such file. */
   getExactSize(fileName: string): Promise<number | null>;
-  /** Trap: overwrites a file of the same name without a word. Answers the name as stored. */
+  /** Trap: silently replaces any file with that name. Answers the name as stored. */
   upload(file: FileToSend): Promise<string>;
   /** Lets the player make a thumbnail. Not every player has this call. */
   processUpload(file: StoredFile): Promise<void>;

@@ -17,7 +17,14 @@ export type RowContent = PropsWithChildren<{
 }>;
 
 /** A row of a group or a list. Children go under its title and detail. */
-export function Row({ title, detail, leading, trailing, children }: RowContent): ReactNode {
+export function Row({
+  title,
+  detail,
+  leading,
+  trailing,
+  isMuted,
+  children,
+}: RowContent & { isMuted?: boolean }): ReactNode {
   // Large text needs the row's whole width, so the picture goes above it.
   const isStacked = useWindowDimensions().fontScale >= LARGE_TEXT_SCALE;
   return (
@@ -25,7 +32,9 @@ export function Row({ title, detail, leading, trailing, children }: RowContent):
       {!isStacked && leading}
       <View style={styles.texts}>
         {isStacked && leading}
-        <Text numberOfLines={3}>{title}</Text>
+        <Text numberOfLines={3} color={isMuted ? 'muted' : 'text'}>
+          {title}
+        </Text>
         {detail ? (
           <Text variant="caption" color="muted">
             {detail}
@@ -64,9 +73,15 @@ export function PressableRow({
       // Only the tap is switched off. A long press still gets its answer.
       aria-disabled={disabled}
       onPress={disabled ? undefined : onPress}
-      style={[styles.pressable, disabled && styles.disabled]}
+      style={styles.pressable}
     >
-      <Row title={title} detail={detail} leading={leading} trailing={trailing}>
+      <Row
+        title={title}
+        detail={detail}
+        isMuted={disabled}
+        leading={leading && <View style={disabled && styles.dimmed}>{leading}</View>}
+        trailing={trailing}
+      >
         {children}
       </Row>
     </Touchable>
@@ -102,6 +117,6 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 2 },
   pressable: { flexGrow: 1, flexShrink: 1 },
-  // Dim enough to look off, and strong enough for a saved list to be read offline.
-  disabled: { opacity: OPACITY.pressed },
+  // Text is never dimmed, because a saved list is read while its player is offline.
+  dimmed: { opacity: OPACITY.disabled },
 });

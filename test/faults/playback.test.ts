@@ -26,7 +26,15 @@ const anySteps = stepsOf(
     action('playFromAnotherPhone', ['Lunch', 'Everyday']),
     action('restartApp'),
   ],
-  ['stopPlaylist', 'playPlaylist', 'getStatus', 'playFile', 'stopFile'],
+  [
+    'stopPlaylist',
+    'playPlaylist',
+    'getStatus',
+    'playFile',
+    'stopFile',
+    'listPlaylists',
+    'listAssets',
+  ],
 );
 
 const onlyPlays = stepsOf([playPlaylist, action('restartApp')], ['playPlaylist', 'getStatus']);

@@ -98,6 +98,20 @@ describe('on a player with a schedule', () => {
     expect(tv.showing()).toBe('schedule');
   });
 
+  test.each([
+    ['a file list that fails', ({ faults }) => faults.always('refuse', 'GET /api/files')],
+    ['a playlist list that fails', ({ faults }) => faults.always('refuse', 'GET /api/playlists')],
+    ['a scheduled file that is not listed', ({ disk }) => disk.deleteFile('welcome.jpg')],
+  ])('%s does not block the way back', async (_trouble, arrange) => {
+    const scene = await openHome({ arrange: ({ tv }) => tv.playPlaylist('Lunch') });
+    arrange(scene);
+
+    await tap('Back to Signage');
+    await wait(RETURN_MS);
+
+    expect(scene.tv.showing()).toBe('schedule');
+  });
+
   test('a scheduled playlist that is gone does not block the way back', async () => {
     const { tv } = await openHome({
       arrange(standIn) {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { relaunch, setAppState, wait } from '../support/app';
 import { addressOf, serve, startPlayer } from '../support/players';
 import { openAssets, openHome, openTwoPlayers } from '../support/scenes';
-import { answer, button, goBack, tap } from '../support/user';
+import { answer, button, field, fill, goBack, tap } from '../support/user';
 
 const SLOW_STATUS = [{ delayMs: 2_000 }, 'GET /api/status'];
 
@@ -165,6 +165,22 @@ describe('finding an offline player again', () => {
 
     const toStranger = phone.link.fetches.filter(({ url }) => url.includes(`:${stranger.port}/`));
     expect(toStranger.map(({ headers }) => 'Authorization' in headers)).toEqual([false]);
+  });
+
+  test('leads back to the form that was being filled in', async () => {
+    const { phone, player, faults } = await openHome();
+    await tap('Post a notice');
+    await fill('Notice', 'Closed');
+    const moved = await serve(player);
+    phone.addressesToSearch = [addressOf(moved)];
+    faults.always('silent');
+    await wait(15_000);
+
+    await tap('Connection help');
+    await tap('Find it again');
+    await tap(`127.0.0.1:${moved.port}`);
+
+    expect(field('Notice')).toHaveDisplayValue('Closed');
   });
 
   test('asks the user when there is no serial to compare', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openAssets } from '../support/scenes';
-import { button, field, fill, tap } from '../support/user';
+import { button, doubleTap, field, fill, tap } from '../support/user';
 
 let scene;
 
@@ -27,6 +27,12 @@ test('Save lists the link under its name', async () => {
   await tap('Save');
 
   expect(button('Daily-menu.weblink')).toHaveTextContent(/Web link/);
+});
+
+test('pressing both buttons at once saves once', async () => {
+  await doubleTap('Save', 'Save & Play');
+
+  expect(scene.sent('POST /api/links')).toHaveLength(1);
 });
 
 test('a missing scheme is filled in', async () => {

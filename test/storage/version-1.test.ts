@@ -37,7 +37,7 @@ describe('a database saved at version 1', () => {
       {
         id: 'cafe',
         name: 'Café',
-        host: 'cafe.local',
+        host: '192.168.1.21',
         port: 8001,
         username: 'staff',
         passwordRef: 'player.cafe',

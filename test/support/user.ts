@@ -27,12 +27,9 @@ export async function tap(name, role = 'button') {
 }
 
 /** Two presses with no redraw in between. */
-export async function doubleTap(name) {
-  const target = button(name);
-  await act(async () => {
-    fireEvent.press(target);
-    fireEvent.press(target);
-  });
+export async function doubleTap(name, secondName = name) {
+  const targets = [button(name), button(secondName)];
+  await act(async () => targets.forEach((target) => void fireEvent.press(target)));
   await settle();
 }
 

@@ -3,7 +3,7 @@ import { type Reply, type Transport } from '../transport';
 
 export const COMMON_HEADERS = {
   'Cache-Control': 'no-cache, no-store',
-  // Android resends a POST when a kept-alive connection breaks, which could double a stop.
+  // On a reused connection Android may repeat a request by itself, and a stop must go only once.
   Connection: 'close',
 };
 

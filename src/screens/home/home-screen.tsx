@@ -6,6 +6,7 @@ import { formatAddress } from '../../model/address';
 import { formatFacts } from '../../model/format';
 import { spokenSummaryOf } from '../../model/on-tv';
 import { useApp } from '../../state/app';
+import { nullOnPlayerError } from '../../state/async';
 import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
@@ -14,6 +15,7 @@ import { Scroll } from '../../ui/scroll';
 import { showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/touchable';
 import { useMenu } from '../../ui/use-menu';
+import { useOnReturn } from '../../ui/use-on-return';
 import { ConnectionBanner } from '../shared/connection-banner';
 import { ConnectionStatus, statusOf } from '../shared/connection-status';
 import { forPlayer, type RemoteProps } from '../shared/for-player';
@@ -41,6 +43,12 @@ export const HomeScreen = forPlayer(function Home({ remote }: RemoteProps): Reac
   useRefreshOnOpen(remote, assets);
   useRefreshOnOpen(remote, playlists);
   useRefreshOnOpen(remote, settings);
+  useOnReturn(() => {
+    if (!isUsable) return;
+    void nullOnPlayerError(
+      Promise.all([assets.refresh(), playlists.refresh(), settings.refresh()]),
+    );
+  });
   const refresh = useRefreshAction(playerId, () =>
     Promise.all([
       connection.freshStatus(),

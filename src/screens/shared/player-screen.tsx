@@ -13,7 +13,7 @@ import { Touchable } from '../../ui/touchable';
 import { type RemoteProps } from './for-player';
 import { routes } from './routes';
 
-/** A screen that, in Manual mode, leads back to Now Playing, so that nobody forgets a TV. */
+/** A screen with a reminder bar on top for as long as its TV is in Manual mode. */
 export function PlayerScreen({
   remote,
   children,

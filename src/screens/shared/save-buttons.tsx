@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { messageOf } from '../../model/user-error';
 import { Button, ButtonRow } from '../../ui/button';
@@ -21,9 +21,11 @@ type Outcome = 'not-saved' | 'saved' | 'playing';
 /** Save, and Save & Play. Once saved, the form is left even if the play fails, so nothing doubles. */
 export function SaveButtons<Saved>({ remote, save, play, beforeLeaving }: Props<Saved>): ReactNode {
   const { run, busyWith } = useAction(remote.playerId);
+  const [willPlay, setWillPlay] = useState(false);
   const isDisabled = !useIsUsable(remote) || save === null || busyWith !== null;
 
   async function submit(shouldPlay: boolean): Promise<Outcome> {
+    setWillPlay(shouldPlay);
     const saved = await save?.();
     if (!saved) return 'not-saved';
     if (!shouldPlay) return 'saved';
@@ -49,15 +51,15 @@ export function SaveButtons<Saved>({ remote, save, play, beforeLeaving }: Props<
         label="Save"
         kind="secondary"
         isDisabled={isDisabled}
-        isBusy={busyWith === 'save'}
+        isBusy={busyWith !== null && !willPlay}
         onPress={() => run('save', () => submit(false), leave)}
       />
       <Button
         label="Save & Play"
         icon="play"
         isDisabled={isDisabled}
-        isBusy={busyWith === 'play'}
-        onPress={() => run('play', () => submit(true), leave)}
+        isBusy={busyWith !== null && willPlay}
+        onPress={() => run('save', () => submit(true), leave)}
       />
     </ButtonRow>
   );

@@ -1,12 +1,17 @@
-import { router, useRoute } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { usePreventRemoveContext } from 'expo-router/react-navigation';
 
 import { routes } from './routes';
 
-/** Goes to a player's Home, or just one screen back when a changed form waits under this one. */
+/** Goes back to a player's Home, but no further than a changed form that waits on the way. */
 export function useGoHome(): (playerId: string) => void {
-  const { key } = useRoute();
+  const navigation = useNavigation();
   const { preventedRoutes } = usePreventRemoveContext();
-  const isOverForm = Object.keys(preventedRoutes).some((guarded) => guarded !== key);
-  return (playerId) => (isOverForm ? router.back() : router.dismissTo(routes.home(playerId)));
+
+  return (playerId) => {
+    const beneath = (navigation.getState()?.routes ?? []).slice(0, -1).reverse();
+    const screensToForm = beneath.findIndex(({ key }) => key in preventedRoutes) + 1;
+    if (screensToForm > 0) router.dismiss(screensToForm);
+    else router.dismissTo(routes.home(playerId));
+  };
 }

@@ -5,7 +5,7 @@ import { type PlayerErrorKind } from '../../player/player-error';
 import { type Players } from '../players';
 
 const FAILURES_UNTIL_OFFLINE = 3;
-/** An unplugged player times out rather than refuses, and three timeouts would take 24 s. */
+/** Each request to a player with no power takes 8 s to fail, so counting to three is too slow. */
 const SILENCE_UNTIL_OFFLINE_MS = 15_000;
 const LAST_SEEN_SAVE_INTERVAL_MS = 60_000;
 

@@ -4,14 +4,14 @@ import { type PlayerStatus } from '../../model/status';
 import { isSettling, playlistKept, START_GRACE_MS } from '../../model/takeover';
 import { UserError } from '../../model/user-error';
 import { playlistForRestart, wayBack } from '../../model/way-back';
-import { delay } from '../async';
+import { delay, nullOnPlayerError } from '../async';
 import { type Connection } from '../connection/connection';
 import { sendNormalPlaylist, sendPlaylistPlay, sendPlaylistStop, stopOwnFile } from './commands';
 import { type TakeoverKeeper } from './takeover-keeper';
 
 const START_CHECK_INTERVAL_MS = 500;
 /** The time that a playlist is given to start again when status, naming it already, cannot tell. */
-const BLIND_START_MS = 2_000;
+const BLIND_START_MS = 4_000;
 
 export async function backToSignage(connection: Connection, keeper: TakeoverKeeper): Promise<void> {
   await stopOwnFile(keeper);
@@ -39,8 +39,9 @@ export async function restartSchedule(
   keeper: TakeoverKeeper,
   status: PlayerStatus,
 ): Promise<void> {
-  const name = playlistForRestart(status, await playablePlaylists(connection));
-  if (name === null) throw new UserError('None of the scheduled playlists has anything to show.');
+  const playable = await nullOnPlayerError(playablePlaylists(connection));
+  const name = playlistForRestart(status, playable ?? []);
+  if (name === null) throw new UserError('This player has no schedule to restart.');
   await sendPlaylistPlay(keeper, name);
   if (name === status.currentPlaylist) await delay(BLIND_START_MS);
 
@@ -65,10 +66,13 @@ async function playPrevious(
 
 /** A player may accept a playlist that is gone, or whose files are, and then show nothing. */
 async function playablePlaylists(connection: Connection): Promise<string[]> {
-  const [playlists, assets] = await connection.read((client) =>
-    Promise.all([client.listPlaylists(), client.listAssets()]),
-  );
-  return playlists.filter(({ items }) => hasSomethingToShow(items, assets)).map(({ name }) => name);
+  const [playlists, assets] = await Promise.all([
+    connection.read((client) => client.listPlaylists()),
+    nullOnPlayerError(connection.read((client) => client.listAssets())),
+  ]);
+  return playlists
+    .filter(({ items }) => (assets ? hasSomethingToShow(items, assets) : items.length > 0))
+    .map(({ name }) => name);
 }
 
 /** A fresh status, taken once our playlist shows in it or has had its time to. */

@@ -7,7 +7,7 @@ type FileEnding = {
   stop(): void;
 };
 
-/** Calls `onOver`, once a file, when a timed picture's time is up or a video has ended. */
+/** Calls `onOver`, once a file, at the end of a countdown or of a video. */
 export function createFileEnding(connection: Connection, onOver: () => void): FileEnding {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let reportedStart: number | null = null;
