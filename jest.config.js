@@ -5,6 +5,8 @@ const ON_BOTH_PHONES = '<rootDir>/test/(acceptance|screens|ui|phone)/';
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen test file loads React Native anew, and one process would grow to 3 GB.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     ...['ios', 'android'].map((platform) => ({
       ...phoneProject(platform),
