@@ -46,10 +46,12 @@ export function playlistsUsing(playlists: readonly Playlist[], fileName: string)
     .map((playlist) => playlist.name);
 }
 
+/** Where the player's assets are not known, any item counts. */
 export function hasSomethingToShow(
   items: readonly PlaylistItem[],
-  assets: readonly Asset[],
+  assets: readonly Asset[] | null,
 ): boolean {
+  if (assets === null) return items.length > 0;
   const fileNames = new Set(items.map((item) => item.fileName));
   return assets.some((asset) => fileNames.has(asset.fileName));
 }

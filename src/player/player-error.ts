@@ -35,6 +35,10 @@ export function isPlayerError(error: unknown, ...kinds: PlayerErrorKind[]): erro
   return error instanceof PlayerError && kinds.includes(error.kind);
 }
 
+export function needsLogin(error: unknown): boolean {
+  return isPlayerError(error, 'wrong-credentials', 'password-missing');
+}
+
 /** True when no readable answer came, so the player may have done what it was asked. */
 export function isUnanswered(error: unknown): error is PlayerError {
   return isPlayerError(error, 'unreachable', 'unreadable', 'player-fault');

@@ -43,19 +43,13 @@ export const HomeScreen = forPlayer(function Home({ remote }: RemoteProps): Reac
   useRefreshOnOpen(remote, assets);
   useRefreshOnOpen(remote, playlists);
   useRefreshOnOpen(remote, settings);
+  const refreshStores = (): Promise<unknown> =>
+    Promise.all([assets.refresh(), playlists.refresh(), settings.refresh()]);
   useOnReturn(() => {
-    if (!isUsable) return;
-    void nullOnPlayerError(
-      Promise.all([assets.refresh(), playlists.refresh(), settings.refresh()]),
-    );
+    if (isUsable) void nullOnPlayerError(refreshStores());
   });
   const refresh = useRefreshAction(playerId, () =>
-    Promise.all([
-      connection.freshStatus(),
-      assets.refresh(),
-      playlists.refresh(),
-      settings.refresh(),
-    ]),
+    Promise.all([connection.freshStatus(), refreshStores()]),
   );
   // Home stays open under the player's other screens, so this speaks for them too.
   useAnnouncement(spokenSummaryOf(onTv));

@@ -29,7 +29,7 @@ export const PlaylistDetailScreen = forPlayer(function PlaylistDetail({
   const isDisabled = !useIsUsable(remote) || !playlist || busyWith !== null;
   const items = playlist?.items ?? [];
   // With nothing to show, the playlist would leave the TV black.
-  const canPlay = listed.isLoaded ? hasSomethingToShow(items, listed.items) : items.length > 0;
+  const canPlay = hasSomethingToShow(items, listed.isLoaded ? listed.items : null);
 
   return (
     <PlayerScreen

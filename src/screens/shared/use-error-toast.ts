@@ -1,5 +1,5 @@
 import { messageOf } from '../../model/user-error';
-import { isPlayerError } from '../../player/player-error';
+import { isPlayerError, needsLogin } from '../../player/player-error';
 import { useApp } from '../../state/app';
 import { type Action } from '../../ui/text-buttons';
 import { showToast } from '../../ui/toast';
@@ -13,8 +13,7 @@ export function useErrorToast(playerId?: string): (error: unknown) => void {
     const player = players.state.all.find((each) => each.id === playerId);
     if (!player) return undefined;
     if (isPlayerError(error, 'unreachable')) return helpAction(player.host, player.id);
-    const needsLogin = isPlayerError(error, 'wrong-credentials', 'password-missing');
-    return needsLogin ? editPlayerAction(player.id) : undefined;
+    return needsLogin(error) ? editPlayerAction(player.id) : undefined;
   }
 
   return (error) => showToast('error', messageOf(error), toastActionFor(error));

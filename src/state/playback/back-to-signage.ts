@@ -70,9 +70,7 @@ async function playablePlaylists(connection: Connection): Promise<string[]> {
     connection.read((client) => client.listPlaylists()),
     nullOnPlayerError(connection.read((client) => client.listAssets())),
   ]);
-  return playlists
-    .filter(({ items }) => (assets ? hasSomethingToShow(items, assets) : items.length > 0))
-    .map(({ name }) => name);
+  return playlists.filter(({ items }) => hasSomethingToShow(items, assets)).map(({ name }) => name);
 }
 
 /** A fresh status, taken once our playlist shows in it or has had its time to. */

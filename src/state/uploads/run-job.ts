@@ -1,7 +1,7 @@
 import { type Asset, assetNamed } from '../../model/asset';
 import { reservedNames, type UploadJob } from '../../model/upload';
 import { messageOf } from '../../model/user-error';
-import { isPlayerError } from '../../player/player-error';
+import { isPlayerError, needsLogin } from '../../player/player-error';
 import { type Files } from '../../services';
 import { nullOnPlayerError } from '../async';
 import { type Remote } from '../remote';
@@ -62,7 +62,7 @@ async function upload({ job, jobs, remote, files, signal }: Run): Promise<Asset>
 }
 
 function remedyFor(error: unknown): UploadJob['remedy'] {
-  if (isPlayerError(error, 'wrong-credentials', 'password-missing')) return 'edit-player';
+  if (needsLogin(error)) return 'edit-player';
   if (isPlayerError(error, 'disk-full')) return 'free-space';
   return null;
 }
