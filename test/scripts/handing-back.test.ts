@@ -129,6 +129,16 @@ describe('a player that never recovers from black', () => {
       },
     );
 
+    test('ends as failed when the playlist stop fails', async () => {
+      const failNextCommand = jest
+        .fn()
+        .mockImplementationOnce(() => standIn.faults.once(fault, PLAYLIST_COMMAND));
+
+      const { outcome } = await tryPlay(standIn, { after: { 'Play a playlist': failNextCommand } });
+
+      expect(outcome).toBe('failed');
+    });
+
     test('gets its schedule back when the playlist stop fails', async () => {
       const failNextCommand = jest
         .fn()
